@@ -1,0 +1,5 @@
+import { generateCities } from './generateCities';
+import { generateTimezones } from './generateTimezones';
+
+generateTimezones();
+generateCities();
