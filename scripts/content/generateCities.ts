@@ -1,0 +1,89 @@
+import { normalizeSearchText } from '../../src/core/text/normalizeSearchText';
+import {
+  OFFSET_RADIX,
+  type CityTable,
+  type Country,
+  type Region,
+} from '../../src/data/content/cityTable';
+import { listCitySearchNames } from './listCitySearchNames';
+import { readSourceCities, type SourceCity } from './readSourceCities';
+import { writeGeneratedFile } from './writeGeneratedFile';
+
+/** Four decimals resolve about 11 m. */
+const COORDINATE_DECIMAL_COUNT = 4;
+
+/** Common names that differ from the CLDR name and the ISO code. */
+const COUNTRY_ALIASES: Record<string, string> = {
+  AE: 'UAE',
+  CD: 'DRC Democratic Republic',
+  CI: 'Ivory Coast',
+  CZ: 'Czech Republic',
+  GB: 'UK Great Britain',
+  NL: 'Holland',
+  SA: 'KSA',
+  TR: 'Turkey',
+  US: 'USA of America',
+};
+
+function getCountryName(countryCode: string, language: string): string {
+  // CLDR's short form is the everyday name for these codes, and an abbreviation for others.
+  const style = ['HK', 'MO', 'PS'].includes(countryCode) ? 'short' : 'long';
+  return new Intl.DisplayNames(language, { type: 'region', style }).of(countryCode) ?? countryCode;
+}
+
+function createCountry(countryCode: string): Country {
+  const name = getCountryName(countryCode, 'en');
+  const arabicName = getCountryName(countryCode, 'ar');
+  const searchNames = [name, arabicName, countryCode, COUNTRY_ALIASES[countryCode] ?? ''];
+  return { name, arabicName, searchText: normalizeSearchText(searchNames.join(' ')) };
+}
+
+function createRegion(city: SourceCity, timezones: string[]): Region {
+  // Alphabetic codes are abbreviations that people type, such as TX.
+  const abbreviation = /^[A-Z]+$/.test(city.regionCode) ? city.regionCode : '';
+  const searchText = normalizeSearchText(`${city.regionName} ${abbreviation}`);
+  return [city.regionName, searchText, city.countryCode, timezones.indexOf(city.timezone)];
+}
+
+function formatRecord(city: SourceCity, regionIndex: number): string {
+  const encodedName = encodeURIComponent(city.name).replaceAll('%20', ' ');
+  const coordinates = [city.latitude, city.longitude].map((degrees) =>
+    Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)),
+  );
+  return `${[encodedName, ...coordinates, regionIndex].join(',')}\n`;
+}
+
+function formatIndexEntry(names: string[], offset: number): string {
+  return names.length === 0 ? '' : `${names.join('|')}|:${offset.toString(OFFSET_RADIX)}|`;
+}
+
+/** Writes the `CityTable` that the city search and the nearest-city lookup read. */
+export function generateCities(): void {
+  const cities = readSourceCities();
+  const countryCodes = [...new Set(cities.map((city) => city.countryCode))];
+  const table: CityTable = {
+    records: '',
+    primaryNames: '|',
+    latinScriptNames: '|',
+    arabicScriptNames: '|',
+    regions: [],
+    countries: Object.fromEntries(countryCodes.map((code) => [code, createCountry(code)])),
+    timezones: [...new Set(cities.map((city) => city.timezone))],
+  };
+  const regionIndexes = new Map<string, number>();
+
+  for (const city of cities) {
+    const region = createRegion(city, table.timezones);
+    const regionKey = region.join('|');
+    const regionIndex = regionIndexes.get(regionKey) ?? table.regions.push(region) - 1;
+    regionIndexes.set(regionKey, regionIndex);
+
+    const offset = table.records.length;
+    const names = listCitySearchNames(city);
+    table.records += formatRecord(city, regionIndex);
+    table.primaryNames += formatIndexEntry(names.primaryNames, offset);
+    table.latinScriptNames += formatIndexEntry(names.latinScriptNames, offset);
+    table.arabicScriptNames += formatIndexEntry(names.arabicScriptNames, offset);
+  }
+  writeGeneratedFile('src/data/content/generated/cities.json', JSON.stringify(table));
+}
