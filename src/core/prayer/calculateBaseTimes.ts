@@ -65,14 +65,17 @@ export function calculateBaseTimes(
     : { instantMs: (events.noon + sunset.instantMs) / 2, isEstimated: true };
 
   const { fajrAngle, ishaAngle } = getMethodAngles(settings);
-  // The Moonsighting Committee's seasonal twilight is itself a high-latitude rule.
-  const rule =
-    settings.method === 'MOONSIGHTING_COMMITTEE' ? 'WHEN_UNREACHED' : settings.highLatitudeRule;
+  // Seasonal twilight is itself a high-latitude rule. It is missing whenever adhan misses a sunrise
+  // or a sunset, so its substitute is needed on those days too.
+  const isSeasonal = settings.method === 'MOONSIGHTING_COMMITTEE';
+  const rule = isSeasonal ? 'WHEN_UNREACHED' : settings.highLatitudeRule;
+  const needsSubstitute = (horizon: ResolvedTime, crossingMs: number | null): boolean =>
+    horizon.isEstimated || (isSeasonal && crossingMs === null);
   const fajr = resolveTwilight(
     {
       angle: fajrAngle,
       crossingMs: events.dawn,
-      substituteCrossingMs: sunrise.isEstimated ? getSubstitute().dawn : null,
+      substituteCrossingMs: needsSubstitute(sunrise, events.dawn) ? getSubstitute().dawn : null,
       horizonMs: sunrise.instantMs,
       midnightMs: day.startMs,
     },
@@ -85,7 +88,9 @@ export function calculateBaseTimes(
           {
             angle: ishaAngle,
             crossingMs: events.dusk,
-            substituteCrossingMs: sunset.isEstimated ? getSubstitute().dusk : null,
+            substituteCrossingMs: needsSubstitute(sunset, events.dusk)
+              ? getSubstitute().dusk
+              : null,
             horizonMs: sunset.instantMs,
             midnightMs: day.endMs,
           },

@@ -10,7 +10,7 @@ export interface Twilight {
   angle: number;
   /** The crossing of `angle`, or null if the sun does not reach it. */
   crossingMs: number | null;
-  /** The crossing of `angle` at the substitute latitude, if `horizonMs` comes from there. */
+  /** The crossing of `angle` at the substitute latitude, or null if none applies. */
   substituteCrossingMs: number | null;
   /** Sunrise or sunset. */
   horizonMs: number;
