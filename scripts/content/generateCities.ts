@@ -1,10 +1,5 @@
 import { normalizeSearchText } from '../../src/core/text/normalizeSearchText';
-import {
-  OFFSET_RADIX,
-  type CityTable,
-  type Country,
-  type Region,
-} from '../../src/data/content/cityTable';
+import { OFFSET_RADIX, type CityTable, type Country } from '../../src/data/content/cityTable';
 import { listCitySearchNames } from './listCitySearchNames';
 import { readSourceCities, type SourceCity } from './readSourceCities';
 import { writeGeneratedFile } from './writeGeneratedFile';
@@ -38,19 +33,23 @@ function createCountry(countryCode: string): Country {
   return { name, arabicName, searchText: normalizeSearchText(searchNames.join(' ')) };
 }
 
-function createRegion(city: SourceCity, timezones: string[]): Region {
+function encodeName(name: string): string {
+  return encodeURIComponent(name).replaceAll('%20', ' ');
+}
+
+function formatRegion(city: SourceCity): string {
   // Alphabetic codes are abbreviations that people type, such as TX.
   const abbreviation = /^[A-Z]+$/.test(city.regionCode) ? city.regionCode : '';
   const searchText = normalizeSearchText(`${city.regionName} ${abbreviation}`);
-  return [city.regionName, searchText, city.countryCode, timezones.indexOf(city.timezone)];
+  return `${[encodeName(city.regionName), searchText, city.countryCode, city.timezone].join(',')}\n`;
 }
 
-function formatRecord(city: SourceCity, regionIndex: number): string {
-  const encodedName = encodeURIComponent(city.name).replaceAll('%20', ' ');
+function formatRecord(city: SourceCity, regionOffset: number): string {
   const coordinates = [city.latitude, city.longitude].map((degrees) =>
     Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)),
   );
-  return `${[encodedName, ...coordinates, regionIndex].join(',')}\n`;
+  const fields = [encodeName(city.name), ...coordinates, regionOffset.toString(OFFSET_RADIX)];
+  return `${fields.join(',')}\n`;
 }
 
 function formatIndexEntry(names: string[], offset: number): string {
@@ -66,21 +65,22 @@ export function generateCities(): void {
     primaryNames: '|',
     latinScriptNames: '|',
     arabicScriptNames: '|',
-    regions: [],
+    regions: '',
     countries: Object.fromEntries(countryCodes.map((code) => [code, createCountry(code)])),
-    timezones: [...new Set(cities.map((city) => city.timezone))],
   };
-  const regionIndexes = new Map<string, number>();
+  const regionOffsets = new Map<string, number>();
 
   for (const city of cities) {
-    const region = createRegion(city, table.timezones);
-    const regionKey = region.join('|');
-    const regionIndex = regionIndexes.get(regionKey) ?? table.regions.push(region) - 1;
-    regionIndexes.set(regionKey, regionIndex);
+    const region = formatRegion(city);
+    const regionOffset = regionOffsets.get(region) ?? table.regions.length;
+    if (!regionOffsets.has(region)) {
+      regionOffsets.set(region, regionOffset);
+      table.regions += region;
+    }
 
     const offset = table.records.length;
     const names = listCitySearchNames(city);
-    table.records += formatRecord(city, regionIndex);
+    table.records += formatRecord(city, regionOffset);
     table.primaryNames += formatIndexEntry(names.primaryNames, offset);
     table.latinScriptNames += formatIndexEntry(names.latinScriptNames, offset);
     table.arabicScriptNames += formatIndexEntry(names.arabicScriptNames, offset);

@@ -6,7 +6,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ð: 'd',
   ħ: 'h',
-  ə: 'a',
+  ə: 'a', // Schwa
+  ǝ: 'a', // Turned e, used for schwa
   æ: 'ae',
   œ: 'oe',
   ß: 'ss',

@@ -19,25 +19,23 @@ export interface Country {
   searchText: string;
 }
 
-/** What the cities of one region and time zone have in common. */
-export type Region = [name: string, searchText: string, countryCode: string, timezoneIndex: number];
-
 /**
  * The generated city data. Its large fields are strings, so loading creates no object per city,
  * and all but `arabicScriptNames` are ASCII, which Hermes stores in one byte per character.
  *
  * A name index is a run of `|name|other name|:offset` entries, largest city first. Its names are
- * normalised, and `offset` is the position of the city's line in `records`, in `OFFSET_RADIX`.
+ * normalised, and `offset` is the position of the city's line in `records`. Offsets are written
+ * in `OFFSET_RADIX`, and displayed names are percent-encoded.
  */
 export interface CityTable {
-  /** One `name,latitude,longitude,regionIndex` line per city. `name` is percent-encoded. */
+  /** One `name,latitude,longitude,regionOffset` line per city. */
   records: string;
   primaryNames: string;
   latinScriptNames: string;
   arabicScriptNames: string;
-  regions: Region[];
+  /** One `name,searchText,countryCode,timezone` line per pair of region and time zone. */
+  regions: string;
   countries: Record<string, Country>;
-  timezones: string[];
 }
 
 export const OFFSET_RADIX = 36;
@@ -46,36 +44,37 @@ export function loadCityTable(): CityTable {
   return require('./generated/cities.json');
 }
 
-function readRecordFields(table: CityTable, offset: number): string[] {
-  return table.records.slice(offset, table.records.indexOf('\n', offset)).split(',');
+function readFields(lines: string, offset: number): string[] {
+  return lines.slice(offset, lines.indexOf('\n', offset)).split(',');
 }
 
-function getRegion(
-  table: CityTable,
-  regionIndex: number,
-): { name: string; searchText: string; countryCode: string; country: Country; timezone: string } {
-  const region = table.regions[regionIndex];
-  const country = region && table.countries[region[2]];
-  const timezone = region && table.timezones[region[3]];
-  if (!region || !country || !timezone) {
-    throw new Error(`regionIndex ${regionIndex} has no region, country or time zone`);
-  }
-  return { name: region[0], searchText: region[1], countryCode: region[2], country, timezone };
+function getCountry(table: CityTable, countryCode: string): Country {
+  const country = table.countries[countryCode];
+  if (!country) throw new Error(`countryCode "${countryCode}" is not in the city table`);
+  return country;
 }
 
-/** Returns the normalised region and country names of the city at `offset` in `table.records`. */
-export function readCityQualifiers(table: CityTable, offset: number): string {
-  const { searchText, country } = getRegion(table, Number(readRecordFields(table, offset)[3]));
-  return `${searchText} ${country.searchText}`;
+/** Returns the position in `table.regions` for the city at `offset` in `table.records`. */
+export function readRegionOffset({ records }: CityTable, offset: number): number {
+  const lineEnd = records.indexOf('\n', offset);
+  return parseInt(records.slice(records.lastIndexOf(',', lineEnd) + 1, lineEnd), OFFSET_RADIX);
+}
+
+/** Returns the normalised names of the region at `regionOffset` and of its country. */
+export function readRegionSearchText(table: CityTable, regionOffset: number): string {
+  const [, searchText, countryCode = ''] = readFields(table.regions, regionOffset);
+  return `${searchText} ${getCountry(table, countryCode).searchText}`;
 }
 
 /** Decodes the city at `offset` in `table.records`. */
 export function readCity(table: CityTable, offset: number): City {
-  const [encodedName = '', latitude, longitude, regionIndex] = readRecordFields(table, offset);
-  const { name, countryCode, country, timezone } = getRegion(table, Number(regionIndex));
+  const [name = '', latitude, longitude] = readFields(table.records, offset);
+  const regionFields = readFields(table.regions, readRegionOffset(table, offset));
+  const [regionName = '', , countryCode = '', timezone = ''] = regionFields;
+  const country = getCountry(table, countryCode);
   return {
-    name: decodeURIComponent(encodedName),
-    region: name,
+    name: decodeURIComponent(name),
+    region: decodeURIComponent(regionName),
     countryCode,
     countryName: country.name,
     arabicCountryName: country.arabicName,

@@ -3,7 +3,8 @@ import {
   loadCityTable,
   OFFSET_RADIX,
   readCity,
-  readCityQualifiers,
+  readRegionOffset,
+  readRegionSearchText,
   type City,
   type CityTable,
 } from './cityTable';
@@ -26,10 +27,22 @@ function listLookups(table: CityTable, name: string): [nameIndex: string, patter
   );
 }
 
-function hasQualifiers(table: CityTable, offset: number, qualifierWords: string[]): boolean {
-  if (qualifierWords.length === 0) return true;
-  const qualifiers = ` ${readCityQualifiers(table, offset)}`;
-  return qualifierWords.every((word) => qualifiers.includes(` ${word}`));
+/** Returns a test of whether each qualifier starts a word of a city's region or country. */
+function createRegionFilter(
+  table: CityTable,
+  qualifierWords: string[],
+): (offset: number) => boolean {
+  const resultsByRegionOffset = new Map<number, boolean>();
+  return (offset) => {
+    const regionOffset = readRegionOffset(table, offset);
+    let isMatch = resultsByRegionOffset.get(regionOffset);
+    if (isMatch === undefined) {
+      const searchText = ` ${readRegionSearchText(table, regionOffset)}`;
+      isMatch = qualifierWords.every((word) => searchText.includes(` ${word}`));
+      resultsByRegionOffset.set(regionOffset, isMatch);
+    }
+    return isMatch;
+  };
 }
 
 /** Adds the record offsets of matching cities to `offsets` until it is full. */
@@ -39,6 +52,7 @@ function collectMatches(
   qualifierWords: string[],
   offsets: Set<number>,
 ): void {
+  const matchesRegion = createRegionFilter(table, qualifierWords);
   for (const [nameIndex, pattern] of listLookups(table, name)) {
     let searchStart = 0;
     while (offsets.size < MAX_RESULT_COUNT) {
@@ -47,7 +61,7 @@ function collectMatches(
       const offsetStart = nameIndex.indexOf(':', matchStart) + 1;
       searchStart = nameIndex.indexOf('|', offsetStart);
       const offset = parseInt(nameIndex.slice(offsetStart, searchStart), OFFSET_RADIX);
-      if (hasQualifiers(table, offset, qualifierWords)) offsets.add(offset);
+      if (matchesRegion(offset)) offsets.add(offset);
     }
   }
 }

@@ -1,0 +1,21 @@
+import { isKnownTimezone } from '../../../core/time/getUtcOffsetMinutes';
+import { loadCityTable, readCity } from '../cityTable';
+
+const table = loadCityTable();
+const cities = Array.from(table.records.matchAll(/.+/g), ({ index }) => readCity(table, index));
+
+it('holds about 25,000 cities', () => {
+  expect(Math.round(cities.length / 1000)).toBe(25);
+});
+
+it('gives every city a time zone that the app supports', () => {
+  const timezones = [...new Set(cities.map((city) => city.timezone))];
+  expect(timezones.filter((timezone) => !isKnownTimezone(timezone))).toEqual([]);
+});
+
+it.each(['records', 'regions', 'primaryNames', 'latinScriptNames'] as const)(
+  'keeps %s in ASCII',
+  (field) => {
+    expect(table[field].match(/[^\n -~]/g)).toBeNull();
+  },
+);
