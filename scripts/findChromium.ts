@@ -34,7 +34,7 @@ export function findChromium(): string {
     return configuredPath;
   }
 
-  const directories = (process.env.PATH ?? '').split(delimiter).filter(Boolean);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter).filter(Boolean);
   const executablePath = [
     ...EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name))),
     ...MACOS_APPLICATION_PATHS,
