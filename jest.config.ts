@@ -14,6 +14,8 @@ const ESM_PACKAGES = [
   'react-redux',
   '@reduxjs/toolkit',
   'adhan',
+  'fast-check',
+  'pure-rand',
 ];
 
 const sharedConfig: Config = {
@@ -32,6 +34,7 @@ function createPlatformProject(platform: 'android' | 'ios'): Config {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupTestingLibrary.ts'],
     testMatch: ['<rootDir>/src/{presentation,navigation,platform}/**/*.test.{ts,tsx}'],
   };
 }

@@ -73,7 +73,11 @@ export const settingsSchema = locationSchema.extend({
   adhanSilent: z.boolean(),
   ramadanMode: z.boolean(),
   /** Minutes before Fajr, or null if the suhoor alarm is off. */
-  suhoorAlarmMinutes: z.int().min(MIN_SUHOOR_ALARM_MINUTES).max(MAX_SUHOOR_ALARM_MINUTES).nullable(),
+  suhoorAlarmMinutes: z
+    .int()
+    .min(MIN_SUHOOR_ALARM_MINUTES)
+    .max(MAX_SUHOOR_ALARM_MINUTES)
+    .nullable(),
   supporter: z.boolean(),
   theme: z.enum(THEME_PREFERENCES),
   language: z.enum(LANGUAGE_PREFERENCES),

@@ -1,0 +1,16 @@
+import type { IsoDate } from '../time/isoDate';
+import type { PausePeriod } from './pausePeriodSchema';
+
+/** Returns the period that covers `date`, and that pauses `target` if one is given. */
+export function findPausePeriod(
+  periods: readonly PausePeriod[],
+  date: IsoDate,
+  target?: 'pausesReminders' | 'pausesHabits',
+): PausePeriod | undefined {
+  return periods.find(
+    (period) =>
+      period.startDate <= date &&
+      (period.endDate === null || date <= period.endDate) &&
+      (target === undefined || period[target]),
+  );
+}
