@@ -1,0 +1,25 @@
+import type { onboarding as source } from '../en/onboarding';
+import type { Translation } from '../Translation';
+
+export const onboarding: Translation<typeof source> = {
+  step: 'الخطوة {{step}} من {{stepCount}}',
+  welcome: {
+    title: 'يومك بين الصلوات',
+    message:
+      'يحتاج بَيْن إلى معرفة مكانك لحساب مواقيت الصلاة. يبقى موقعك، ككل شيء هنا، على هذا الهاتف.',
+    useLocation: 'استخدام موقعي',
+    chooseCity: 'اختيار مدينة',
+    skip: 'التخطي الآن',
+  },
+  city: { title: 'اختر مدينتك' },
+  method: {
+    title: 'كيف تُحسب المواقيت؟',
+    message: 'اختر ما يعتمده مسجدك. يمكنك تغييره في أي وقت من الإعدادات.',
+  },
+  reminders: {
+    title: 'تذكير لطيف عند كل صلاة',
+    message: 'يمكن أن يخبرك بَيْن بدخول وقت كل صلاة. سيطلب هاتفك الإذن في الخطوة التالية.',
+    allow: 'تفعيل التذكيرات',
+    skip: 'ليس الآن',
+  },
+};

@@ -1,0 +1,22 @@
+export const onboarding = {
+  step: 'Step {{step}} of {{stepCount}}',
+  welcome: {
+    title: 'Your day, between the prayers',
+    message:
+      'Bayn needs to know where you are to work out your prayer times. Your location, like everything else here, stays on this phone.',
+    useLocation: 'Use my location',
+    chooseCity: 'Choose a city',
+    skip: 'Skip for now',
+  },
+  city: { title: 'Choose your city' },
+  method: {
+    title: 'How should times be calculated?',
+    message: 'Choose what your local mosque uses. You can change this any time in Settings.',
+  },
+  reminders: {
+    title: 'A gentle reminder at each prayer',
+    message: 'Bayn can tell you when each prayer begins. Your phone will ask for permission next.',
+    allow: 'Turn on reminders',
+    skip: 'Not now',
+  },
+};

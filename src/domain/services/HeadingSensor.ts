@@ -1,0 +1,1 @@
+export type HeadingSensor = object;

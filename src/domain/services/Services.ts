@@ -1,0 +1,26 @@
+import type { Repository } from '../../data/storage/Repository';
+import type { Clock } from './Clock';
+import type { DeviceAuthenticator } from './DeviceAuthenticator';
+import type { DeviceLocale } from './DeviceLocale';
+import type { HapticFeedback } from './HapticFeedback';
+import type { HeadingSensor } from './HeadingSensor';
+import type { IdGenerator } from './IdGenerator';
+import type { LayoutDirection } from './LayoutDirection';
+import type { LocationProvider } from './LocationProvider';
+import type { Scheduler } from './Scheduler';
+import type { ScreenPrivacy } from './ScreenPrivacy';
+
+/** Everything outside the app's own logic. The entry point creates it once. */
+export interface Services {
+  repository: Repository;
+  clock: Clock;
+  deviceAuthenticator: DeviceAuthenticator;
+  deviceLocale: DeviceLocale;
+  hapticFeedback: HapticFeedback;
+  headingSensor: HeadingSensor;
+  idGenerator: IdGenerator;
+  layoutDirection: LayoutDirection;
+  locationProvider: LocationProvider;
+  scheduler: Scheduler;
+  screenPrivacy: ScreenPrivacy;
+}
