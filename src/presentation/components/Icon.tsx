@@ -1,0 +1,46 @@
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
+import type { ComponentType, ReactElement } from 'react';
+
+import { isRtlLanguage } from '../../core/i18n/languages';
+import { useLanguage } from '../hooks/useFormatters';
+import type { ColorToken } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+
+export interface SvgIconProps {
+  size: number;
+  color: string;
+}
+
+/** The name of a Font Awesome 6 glyph, or a component that draws an icon. */
+export type IconSource = string | ComponentType<SvgIconProps>;
+
+interface IconProps {
+  source: IconSource;
+  size?: number;
+  color?: ColorToken;
+  isOutlined?: boolean;
+}
+
+/** Decorative: the control around it carries the label. Left and right glyphs mirror in RTL. */
+export function Icon({
+  source: Source,
+  size = 16,
+  color = 'text',
+  isOutlined = false,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  const isRtl = isRtlLanguage(useLanguage());
+  if (typeof Source !== 'string') return <Source size={size} color={colors[color]} />;
+
+  const isMirrored = isRtl && /^(chevron|arrow)-(left|right)$/.test(Source);
+  return (
+    <FontAwesome6
+      aria-hidden
+      name={Source}
+      solid={!isOutlined}
+      size={size}
+      color={colors[color]}
+      style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { isRtlLanguage } from '../../core/i18n/languages';
+import { useLanguage } from '../hooks/useFormatters';
+import type { ColorToken } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import {
+  FONT_FAMILIES,
+  LINE_HEIGHT_FACTORS,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from '../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  weight?: FontWeight;
+  align?: 'start' | 'center' | 'end';
+  /** Gives digits equal widths, for times and counters. */
+  isTabular?: boolean;
+}
+
+/** All interface text. Use `className` for layout only. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight = TEXT_VARIANTS[variant].weight,
+  align = 'start',
+  isTabular = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const isRtl = isRtlLanguage(language);
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        {
+          color: colors[color],
+          fontFamily: FONT_FAMILIES[language][weight],
+          fontSize,
+          lineHeight: Math.round(lineHeight * LINE_HEIGHT_FACTORS[language]),
+          textAlign: align,
+          writingDirection: isRtl ? 'rtl' : 'ltr',
+        },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        // Letter spacing would break the joins between Arabic letters.
+        variant === 'sectionLabel' && !isRtl && { letterSpacing: 0.7, textTransform: 'uppercase' },
+        style,
+      ]}
+    />
+  );
+}
