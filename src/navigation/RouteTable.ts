@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+
+export interface RouteDefinition {
+  /** The deep link after `bayn://`. Parameters that come from a link are untrusted strings. */
+  path: string;
+  /** Called on first use, so that start-up does not evaluate the screen. */
+  getComponent: () => ComponentType;
+}
+
+export type RouteTable<Params> = Record<keyof Params, RouteDefinition>;

@@ -1,0 +1,3 @@
+import type { AppServices } from '../presentation/hooks/useServices';
+
+export function registerAlarmRoot(_services: AppServices): void {}

@@ -1,0 +1,4 @@
+import type { AboutRouteParams } from '../../presentation/screens/about/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const ABOUT_ROUTES: RouteTable<AboutRouteParams> = {};

@@ -1,0 +1,4 @@
+import type { AdhkarRouteParams } from '../../presentation/screens/adhkar/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const ADHKAR_ROUTES: RouteTable<AdhkarRouteParams> = {};

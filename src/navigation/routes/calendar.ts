@@ -1,0 +1,4 @@
+import type { CalendarRouteParams } from '../../presentation/screens/calendar/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const CALENDAR_ROUTES: RouteTable<CalendarRouteParams> = {};

@@ -1,0 +1,4 @@
+import type { HabitsRouteParams } from '../../presentation/screens/habits/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const HABITS_ROUTES: RouteTable<HabitsRouteParams> = {};

@@ -1,0 +1,4 @@
+import type { PlannerRouteParams } from '../../presentation/screens/planner/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const PLANNER_ROUTES: RouteTable<PlannerRouteParams> = {};

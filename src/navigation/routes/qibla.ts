@@ -1,0 +1,4 @@
+import type { QiblaRouteParams } from '../../presentation/screens/qibla/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const QIBLA_ROUTES: RouteTable<QiblaRouteParams> = {};

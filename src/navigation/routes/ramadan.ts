@@ -1,0 +1,4 @@
+import type { RamadanRouteParams } from '../../presentation/screens/ramadan/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const RAMADAN_ROUTES: RouteTable<RamadanRouteParams> = {};

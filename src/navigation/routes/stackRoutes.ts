@@ -1,0 +1,31 @@
+import type { StackParams } from '../../presentation/routeParams';
+import type { RouteTable } from '../RouteTable';
+import { ABOUT_ROUTES } from './about';
+import { ADHKAR_ROUTES } from './adhkar';
+import { CALENDAR_ROUTES } from './calendar';
+import { HABITS_ROUTES } from './habits';
+import { JOURNAL_ROUTES } from './journal';
+import { PLANNER_ROUTES } from './planner';
+import { QIBLA_ROUTES } from './qibla';
+import { QURAN_ROUTES } from './quran';
+import { RAMADAN_ROUTES } from './ramadan';
+import { REMINDERS_ROUTES } from './reminders';
+import { SETTINGS_ROUTES } from './settings';
+import { TASBIH_ROUTES } from './tasbih';
+import { ZAKAT_ROUTES } from './zakat';
+
+export const STACK_ROUTES: RouteTable<StackParams> = {
+  ...ABOUT_ROUTES,
+  ...ADHKAR_ROUTES,
+  ...CALENDAR_ROUTES,
+  ...HABITS_ROUTES,
+  ...JOURNAL_ROUTES,
+  ...PLANNER_ROUTES,
+  ...QIBLA_ROUTES,
+  ...QURAN_ROUTES,
+  ...RAMADAN_ROUTES,
+  ...REMINDERS_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...TASBIH_ROUTES,
+  ...ZAKAT_ROUTES,
+};

@@ -1,0 +1,4 @@
+import type { TasbihRouteParams } from '../../presentation/screens/tasbih/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const TASBIH_ROUTES: RouteTable<TasbihRouteParams> = {};

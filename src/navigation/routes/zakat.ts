@@ -1,0 +1,4 @@
+import type { ZakatRouteParams } from '../../presentation/screens/zakat/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const ZAKAT_ROUTES: RouteTable<ZakatRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { DeviceAuthenticator } from '../domain/services/DeviceAuthenticator';
+
+export function createNativeDeviceAuthenticator(): DeviceAuthenticator {
+  return {};
+}

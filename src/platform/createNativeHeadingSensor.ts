@@ -1,0 +1,5 @@
+import type { HeadingSensor } from '../domain/services/HeadingSensor';
+
+export function createNativeHeadingSensor(): HeadingSensor {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../domain/services/ScreenPrivacy';
+
+export function createNativeScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+
+import { isRtlLanguage } from '../core/i18n/languages';
+import { useShowSnackbar } from './components/Snackbar';
+import { useFormatters } from './hooks/useFormatters';
+import { useHasStorageIssue } from './hooks/useHasStorageIssue';
+import { useServices } from './hooks/useServices';
+import { useReminderSync } from './screens/reminders/useReminderSync';
+
+/** Today's notice area has the lasting notice. This one reaches the user on any screen. */
+function useStorageFailureSnackbar(issue: 'READ_FAILED' | 'WRITE_FAILED'): void {
+  const showSnackbar = useShowSnackbar();
+  const message = useFormatters().t(`common.storageIssues.${issue}`);
+  const hasIssue = useHasStorageIssue(issue);
+  useEffect(() => {
+    if (hasIssue) showSnackbar({ message });
+  }, [hasIssue, message, showSnackbar]);
+}
+
+function useLayoutDirectionSync(): void {
+  const { layoutDirection, repository } = useServices();
+  const isRtl = isRtlLanguage(useFormatters().language);
+  const hasFailedWrite = useHasStorageIssue('WRITE_FAILED');
+  useEffect(() => {
+    // Changing the direction restarts the app, so it waits until every change is stored.
+    if (hasFailedWrite || layoutDirection.isRtl() === isRtl) return;
+    repository.flush().then(
+      () => layoutDirection.setRtl(isRtl),
+      () => undefined,
+    );
+  }, [hasFailedWrite, isRtl, layoutDirection, repository]);
+}
+
+/** Work that continues for as long as the app is open. */
+export function AppEffects(): null {
+  useStorageFailureSnackbar('READ_FAILED');
+  useStorageFailureSnackbar('WRITE_FAILED');
+  useLayoutDirectionSync();
+  useReminderSync();
+  return null;
+}

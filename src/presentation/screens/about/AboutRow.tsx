@@ -1,0 +1,3 @@
+export function AboutRow(): null {
+  return null;
+}

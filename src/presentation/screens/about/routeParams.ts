@@ -1,0 +1,1 @@
+export type AboutRouteParams = Record<never, never>;

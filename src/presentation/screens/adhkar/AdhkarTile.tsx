@@ -1,0 +1,3 @@
+export function AdhkarTile(): null {
+  return null;
+}

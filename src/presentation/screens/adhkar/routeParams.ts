@@ -1,0 +1,1 @@
+export type AdhkarRouteParams = Record<never, never>;

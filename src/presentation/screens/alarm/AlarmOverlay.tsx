@@ -1,0 +1,3 @@
+export function AlarmOverlay(): null {
+  return null;
+}

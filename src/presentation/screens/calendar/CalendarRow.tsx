@@ -1,0 +1,3 @@
+export function CalendarRow(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type CalendarRouteParams = Record<never, never>;

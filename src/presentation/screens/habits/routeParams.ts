@@ -1,0 +1,1 @@
+export type HabitsRouteParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export function JournalLockRow(): null {
+  return null;
+}

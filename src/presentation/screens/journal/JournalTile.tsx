@@ -1,0 +1,3 @@
+export function JournalTile(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type JournalRouteParams = Record<never, never>;

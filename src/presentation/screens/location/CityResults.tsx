@@ -1,0 +1,55 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { Location } from '../../../core/settings/settingsSchema';
+import { searchCities } from '../../../data/content/searchCities';
+import { createCityLocation } from '../../../domain/location/createLocation';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const MAX_VISIBLE_CITY_COUNT = 12;
+
+interface CityResultsProps {
+  query: string;
+  onSelect: (location: Location) => void;
+  onEnterCoordinates: () => void;
+}
+
+export function CityResults({
+  query,
+  onSelect,
+  onEnterCoordinates,
+}: CityResultsProps): ReactElement {
+  const { t, language } = useFormatters();
+  const cities = useMemo(() => searchCities(query).slice(0, MAX_VISIBLE_CITY_COUNT), [query]);
+
+  if (cities.length === 0) {
+    return (
+      <EmptyState
+        icon="map-location-dot"
+        message={t('location.noResults', { query: query.trim() })}
+        action={{
+          label: t('location.coordinates.title'),
+          variant: 'tonal',
+          onPress: onEnterCoordinates,
+        }}
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {cities.map((city, index) => (
+        <ListRow
+          key={index}
+          title={city.name}
+          subtitle={[city.region, language === 'ar' ? city.arabicCountryName : city.countryName]
+            .filter(Boolean)
+            .join(t('common.listSeparator'))}
+          trailing={null}
+          onPress={() => onSelect(createCityLocation(city))}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { AdhkarTile } from '../adhkar/AdhkarTile';
+import { CalendarRow } from '../calendar/CalendarRow';
+import { JournalTile } from '../journal/JournalTile';
+import { QiblaTile } from '../qibla/QiblaTile';
+import { RamadanRow } from '../ramadan/RamadanRow';
+import { TasbihTile } from '../tasbih/TasbihTile';
+import { ZakatRow } from '../zakat/ZakatRow';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useFormatters();
+  const navigation = useNavigation();
+  const { placeName, method } = useSettings();
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.More')} />}>
+      <View className="flex-row gap-3">
+        <QiblaTile />
+        <AdhkarTile />
+      </View>
+      <View className="flex-row gap-3">
+        <TasbihTile />
+        <JournalTile />
+      </View>
+      <Section label={t('settings.more.throughTheYear')}>
+        <ListCard>
+          <CalendarRow />
+          <RamadanRow />
+          <ZakatRow />
+        </ListCard>
+      </Section>
+      <ListCard>
+        <ListRow
+          icon="gear"
+          title={t('settings.title')}
+          subtitle={[placeName, t(`settings.method.names.${method}`)].filter(Boolean).join(' · ')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

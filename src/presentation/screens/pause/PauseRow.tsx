@@ -1,0 +1,3 @@
+export function PauseRow(): null {
+  return null;
+}

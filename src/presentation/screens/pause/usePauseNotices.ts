@@ -1,0 +1,5 @@
+import type { NoticeItem } from '../../components/Notice';
+
+export function usePauseNotices(): NoticeItem[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+export function PlannerScreen(): null {
+  return null;
+}

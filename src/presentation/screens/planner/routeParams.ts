@@ -1,0 +1,1 @@
+export type PlannerRouteParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export function QiblaShortcut(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QiblaTile(): null {
+  return null;
+}

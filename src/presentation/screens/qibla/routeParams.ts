@@ -1,0 +1,1 @@
+export type QiblaRouteParams = Record<never, never>;

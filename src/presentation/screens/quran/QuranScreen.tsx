@@ -1,0 +1,3 @@
+export function QuranScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TranslationRow(): null {
+  return null;
+}

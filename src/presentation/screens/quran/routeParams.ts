@@ -1,0 +1,1 @@
+export type QuranRouteParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export function RamadanRow(): null {
+  return null;
+}

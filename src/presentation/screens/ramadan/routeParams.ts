@@ -1,0 +1,1 @@
+export type RamadanRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RemindersRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SettingsRouteParams = { Settings: undefined; Location: undefined };

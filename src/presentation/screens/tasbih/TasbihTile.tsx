@@ -1,0 +1,3 @@
+export function TasbihTile(): null {
+  return null;
+}

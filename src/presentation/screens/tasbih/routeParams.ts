@@ -1,0 +1,1 @@
+export type TasbihRouteParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export function ZakatRow(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type ZakatRouteParams = Record<never, never>;
