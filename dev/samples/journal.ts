@@ -1,0 +1,3 @@
+import type { SampleContext } from './SampleContext';
+
+export function addJournalSamples(_context: SampleContext): void {}

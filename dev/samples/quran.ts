@@ -1,0 +1,3 @@
+import type { SampleContext } from './SampleContext';
+
+export function addQuranSamples(_context: SampleContext): void {}

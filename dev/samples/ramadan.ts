@@ -1,0 +1,3 @@
+import type { SampleContext } from './SampleContext';
+
+export function addRamadanSamples(_context: SampleContext): void {}
