@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useFormatters } from '../hooks/useFormatters';
 import { DateTimeDialog, type DateTimeDialogProps } from './DateTimeDialog';
@@ -32,10 +31,7 @@ export function DateTimeField({
         {...fieldProps}
         icon={mode === 'date' ? 'calendar-day' : 'clock'}
         valueText={value && (mode === 'date' ? formatDate(value, 'full') : formatClockTime(value))}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DateTimeDialog

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../hooks/useBackHandler';
@@ -19,6 +19,8 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
   const insets = useSafeAreaInsets();
   const isAtBottom = position === 'bottom';
   useBackHandler(onClose);
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <View role="dialog" aria-label={label} onAccessibilityEscape={onClose} className="flex-1">

@@ -28,29 +28,27 @@ function Snackbar({ message, onUndo }: SnackbarContent): ReactElement {
   const { t } = useFormatters();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.placement]}>
-      <EnterTransition
-        offsetY={12}
-        style={[styles.content, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
-      >
-        <View className="mx-4 min-h-12 flex-row items-center rounded-control bg-inverse-surface">
-          <Text color="onInverseSurface" className="flex-1 px-4 py-3">
-            {message}
-          </Text>
-          {onUndo && (
-            <Pressable
-              role="button"
-              onPress={onUndo}
-              className="min-h-12 justify-center px-4 active:opacity-60"
-            >
-              <Text weight="bold" color="inversePrimary">
-                {t('common.actions.undo')}
-              </Text>
-            </Pressable>
-          )}
-        </View>
-      </EnterTransition>
-    </KeyboardAvoidingView>
+    <EnterTransition
+      offsetY={12}
+      style={[styles.content, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View className="mx-4 min-h-12 flex-row items-center rounded-control bg-inverse-surface">
+        <Text color="onInverseSurface" className="flex-1 px-4 py-3">
+          {message}
+        </Text>
+        {onUndo && (
+          <Pressable
+            role="button"
+            onPress={onUndo}
+            className="min-h-12 justify-center px-4 active:opacity-60"
+          >
+            <Text weight="bold" color="inversePrimary">
+              {t('common.actions.undo')}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </EnterTransition>
   );
 }
 
@@ -72,7 +70,10 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
   return (
     <SnackbarContext value={setContent}>
       {children}
-      {content && <Snackbar message={content.message} onUndo={content.onUndo && undoAction} />}
+      {/* Always mounted, so that it knows of a keyboard that opened before the message. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.placement]}>
+        {content && <Snackbar message={content.message} onUndo={content.onUndo && undoAction} />}
+      </KeyboardAvoidingView>
     </SnackbarContext>
   );
 }
