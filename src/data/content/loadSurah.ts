@@ -1,0 +1,40 @@
+import { SURAH_COUNT } from '../../core/quran/ayahReference';
+
+export interface AyahText {
+  /** Tanzil's Uthmani text. Display it verbatim: Unicode normalisation reorders its marks. */
+  arabic: string;
+  /** Empty if `translationId` is `none`. */
+  translation: string;
+}
+
+/** One function per surah, which returns the text of each of its ayahs. */
+type TextModule = (() => string[])[];
+
+const TRANSLATION_LOADERS: Record<string, () => TextModule> = {
+  'en-pickthall': () => require('./generated/quran/en-pickthall'),
+  'en-itani': () => require('./generated/quran/en-itani'),
+  'en-yusufali': () => require('./generated/quran/en-yusufali'),
+  'ur-kanzuliman': () => require('./generated/quran/ur-kanzuliman'),
+};
+
+function readSurahTexts(textModule: TextModule, surah: number): string[] {
+  const readTexts = textModule[surah - 1];
+  if (!readTexts) throw new RangeError(`surah ${surah} is out of range 1..${SURAH_COUNT}`);
+  return readTexts();
+}
+
+function readTranslation(surah: number, translationId: string): string[] {
+  if (translationId === 'none') return [];
+  const loadModule = TRANSLATION_LOADERS[translationId];
+  if (!loadModule) throw new Error(`translationId "${translationId}" is unknown`);
+  return readSurahTexts(loadModule(), surah);
+}
+
+/** Returns the ayahs of `surah`. The basmala is an ayah only in surah 1. */
+export function loadSurah(surah: number, translationId: string): { ayahs: AyahText[] } {
+  const arabicTexts = readSurahTexts(require('./generated/quran/arabic'), surah);
+  const translations = readTranslation(surah, translationId);
+  return {
+    ayahs: arabicTexts.map((arabic, index) => ({ arabic, translation: translations[index] ?? '' })),
+  };
+}
