@@ -1,4 +1,9 @@
 import type { QiblaRouteParams } from '../../presentation/screens/qibla/routeParams';
 import type { RouteTable } from '../RouteTable';
 
-export const QIBLA_ROUTES: RouteTable<QiblaRouteParams> = {};
+export const QIBLA_ROUTES: RouteTable<QiblaRouteParams> = {
+  Qibla: {
+    path: 'qibla',
+    getComponent: () => require('../../presentation/screens/qibla/QiblaScreen').QiblaScreen,
+  },
+};

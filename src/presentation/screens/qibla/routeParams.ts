@@ -1,1 +1,1 @@
-export type QiblaRouteParams = Record<never, never>;
+export type QiblaRouteParams = { Qibla: undefined };
