@@ -1,1 +1,1 @@
-export type ZakatRouteParams = Record<never, never>;
+export type ZakatRouteParams = { Zakat: undefined };

@@ -1,0 +1,125 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getCurrencyName } from '../../../core/zakat/currencies';
+import type { ZakatFormValues } from '../../../core/zakat/zakatFormSchema';
+import { mapAmountFields, type ZakatInput } from '../../../core/zakat/zakatSchema';
+import { addZakatEstimate } from '../../../domain/zakat/zakatActions';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { PickerField } from '../../components/PickerField';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { useShowSnackbar } from '../../components/Snackbar';
+import { useDomainAction } from '../../hooks/useDomainAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AmountFields } from './AmountFields';
+import { Breakdown } from './Breakdown';
+import { CurrencySheet } from './CurrencySheet';
+import { EstimatesSheet } from './EstimatesSheet';
+import { NisabSheet } from './NisabSheet';
+import { ResultBar } from './ResultBar';
+import { useMoneyFormatters } from './useMoneyFormatters';
+import { useZakatForm } from './useZakatForm';
+
+type SheetName = 'currency' | 'nisab' | 'estimates';
+
+export function ZakatScreen(): ReactElement {
+  const { t, language } = useFormatters();
+  const { formatAmount } = useMoneyFormatters();
+  const showSnackbar = useShowSnackbar();
+  const addEstimate = useDomainAction(addZakatEstimate);
+  const { control, handleSubmit, getValues, changeValues, currency, input, isOnlyNisabMissing } =
+    useZakatForm();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+  const openSheet = useCallback((name: SheetName) => {
+    // Otherwise the keyboard would keep typing into a field behind the sheet.
+    Keyboard.dismiss();
+    setSheetName(name);
+  }, []);
+
+  function changeValuesWithUndo(changes: Partial<ZakatFormValues>, message: string): void {
+    const previousValues = getValues();
+    changeValues(changes);
+    showSnackbar({ message, onUndo: () => changeValues(previousValues) });
+  }
+
+  function reuseEstimate(estimate: ZakatInput): void {
+    const texts = mapAmountFields((field) =>
+      estimate[field] === '0' ? '' : formatAmount(estimate[field], estimate.currency),
+    );
+    changeValuesWithUndo({ ...texts, currency: estimate.currency }, t('zakat.estimates.reused'));
+  }
+
+  async function saveEstimate(validInput: ZakatInput): Promise<void> {
+    if (await addEstimate(validInput)) Keyboard.dismiss();
+  }
+
+  const estimatesButton = (
+    <IconButton
+      icon="clock-rotate-left"
+      label={t('zakat.estimates.title')}
+      onPress={() => openSheet('estimates')}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('zakat.title')}
+          subtitle={t('zakat.subtitle')}
+          actions={estimatesButton}
+        />
+      }
+      footer={
+        <ResultBar
+          input={input}
+          isOnlyNisabMissing={isOnlyNisabMissing}
+          onSave={() => handleSubmit(saveEstimate)()}
+        />
+      }
+    >
+      <PickerField
+        icon="coins"
+        label={t('zakat.currency.title')}
+        valueText={`${getCurrencyName(currency, language)} · ${currency}`}
+        onPress={() => openSheet('currency')}
+      />
+      <AmountFields control={control} currency={currency} onOpenSheet={openSheet} />
+      {input && (
+        <Section label={t('zakat.sections.breakdown')}>
+          <Breakdown input={input} />
+        </Section>
+      )}
+      <Notice message={t('zakat.disclaimer')} />
+      <Button
+        variant="text"
+        label={t('zakat.clear')}
+        onPress={() =>
+          changeValuesWithUndo(
+            mapAmountFields(() => ''),
+            t('zakat.cleared'),
+          )
+        }
+      />
+      {sheetName === 'currency' && (
+        <CurrencySheet
+          currency={currency}
+          onSelect={(code) => changeValues({ currency: code })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'nisab' && (
+        <NisabSheet
+          currency={currency}
+          onSubmit={(nisab) => changeValues({ nisab: formatAmount(nisab, currency) })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'estimates' && <EstimatesSheet onReuse={reuseEstimate} onClose={closeSheet} />}
+    </Screen>
+  );
+}
