@@ -1,8 +1,16 @@
 import type { ScreenPrivacy } from '../../src/domain/services/ScreenPrivacy';
 import type { PreviewParameters } from '../PreviewParameters';
 
-export type FakeScreenPrivacy = ScreenPrivacy;
+export interface FakeScreenPrivacy extends ScreenPrivacy {
+  isEnabled: boolean;
+}
 
 export function createFakeScreenPrivacy(_parameters: PreviewParameters): FakeScreenPrivacy {
-  return {};
+  const screenPrivacy: FakeScreenPrivacy = {
+    isEnabled: false,
+    setEnabled(isEnabled) {
+      screenPrivacy.isEnabled = isEnabled;
+    },
+  };
+  return screenPrivacy;
 }

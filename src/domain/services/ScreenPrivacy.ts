@@ -1,1 +1,4 @@
-export type ScreenPrivacy = object;
+export interface ScreenPrivacy {
+  /** While enabled, the app switcher does not show the app's content. */
+  setEnabled(isEnabled: boolean): void;
+}

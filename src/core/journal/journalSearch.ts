@@ -1,0 +1,78 @@
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import type { IsoDate } from '../time/isoDate';
+
+const EXCERPT_WORD_COUNT = 36;
+const CONTEXT_WORD_COUNT = 5;
+const MAX_EXCERPT_WORD_LENGTH = 200;
+
+/** The fields that journal entries and intentions share. */
+export interface JournalRecord {
+  id: string;
+  date: IsoDate;
+  prompt?: string;
+  text: string;
+}
+
+export interface JournalFilter {
+  /** The result of `parseSearchTerms`. An empty list matches every record. */
+  terms: readonly string[];
+  /** Excludes records after this date. */
+  endDate?: IsoDate;
+}
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+/** A query without letters or digits, such as an emoji, is searched literally. */
+export function parseSearchTerms(query: string): string[] {
+  return splitWords(normalizeSearchText(query) || query);
+}
+
+function listMatchedTerms(text: string, terms: readonly string[]): string[] {
+  if (terms.length === 0) return [];
+  const normalizedText = normalizeSearchText(text);
+  return terms.filter((term) => normalizedText.includes(term) || text.includes(term));
+}
+
+/** Every term must occur in the record's prompt or text, in any order. */
+export function matchesFilter(record: JournalRecord, { terms, endDate }: JournalFilter): boolean {
+  if (endDate !== undefined && record.date > endDate) return false;
+  return listMatchedTerms(`${record.prompt ?? ''} ${record.text}`, terms).length === terms.length;
+}
+
+/** Joins `words` with spaces, and gives each word that contains a term its own segment. */
+export function highlightWords(words: readonly string[], terms: readonly string[]): TextSegment[] {
+  const segments: TextSegment[] = [];
+  function appendText(text: string, isMatch: boolean): void {
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += text;
+    else segments.push({ text, isMatch });
+  }
+  words.forEach((word, index) => {
+    if (index > 0) appendText(' ', false);
+    appendText(word, listMatchedTerms(word, terms).length > 0);
+  });
+  return segments;
+}
+
+/** Returns the start of `text`, or the passage that begins shortly before the first match. */
+export function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
+  const words = splitWords(text);
+  const matchIndex = words.findIndex((word) => listMatchedTerms(word, terms).length > 0);
+  const startIndex = Math.max(0, matchIndex - CONTEXT_WORD_COUNT);
+  const endIndex = startIndex + EXCERPT_WORD_COUNT;
+  return highlightWords(
+    [
+      ...(startIndex > 0 ? ['…'] : []),
+      ...words.slice(startIndex, endIndex).map((word) => word.slice(0, MAX_EXCERPT_WORD_LENGTH)),
+      ...(endIndex < words.length ? ['…'] : []),
+    ],
+    terms,
+  );
+}

@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { parseSearchTerms, type JournalRecord } from '../../../core/journal/journalSearch';
+import { journalEntryCollection } from '../../../data/collections/journal';
+import { intentionCollection } from '../../../data/collections/today';
+import type { JournalCollection } from '../../../domain/journal/journalScan';
+import { LoadingState } from '../../components/LoadingState';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { JournalEmptyState, type JournalQuery, type JournalTab } from './JournalEmptyState';
+import { JournalRow } from './JournalRow';
+import { useJournalScan } from './useJournalScan';
+
+const COLLECTIONS: Record<JournalTab, JournalCollection> = {
+  entries: journalEntryCollection,
+  intentions: intentionCollection,
+};
+const MONTH_LENGTH = 'YYYY-MM'.length;
+
+interface ListItem {
+  record: JournalRecord;
+  isFirstOfMonth: boolean;
+}
+
+function createListItems(records: readonly JournalRecord[]): ListItem[] {
+  return records.map((record, index) => ({
+    record,
+    isFirstOfMonth: !records[index - 1]?.date.startsWith(record.date.slice(0, MONTH_LENGTH)),
+  }));
+}
+
+/** Entries or intentions by month, newest first. `children` scroll above them. */
+export function JournalList({
+  children,
+  ...journalQuery
+}: JournalQuery & { children: ReactNode }): ReactElement {
+  const { tab, query, endDate } = journalQuery;
+  const { t } = useFormatters();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const filter = useMemo(() => ({ terms: parseSearchTerms(query), endDate }), [query, endDate]);
+  const { result, loadMore, retry } = useJournalScan(COLLECTIONS[tab], filter);
+  const items = useMemo(() => createListItems(result?.records ?? []), [result]);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  function renderFooter(): ReactNode {
+    if (!result) return <LoadingState />;
+    if (result.cursor !== undefined) {
+      return (
+        <Text variant="caption" color="textSecondary" align="center" className="py-6">
+          {t('journal.searching')}
+        </Text>
+      );
+    }
+    const isEmpty = items.length === 0 && !result.hasFailedRead;
+    return isEmpty && <JournalEmptyState {...journalQuery} />;
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={({ record }) => `${record.date}/${record.id}`}
+      renderItem={({ item }) => (
+        <JournalRow
+          {...item}
+          terms={(result?.filter ?? filter).terms}
+          isEntry={tab === 'entries'}
+        />
+      )}
+      ListHeaderComponent={
+        <View className="gap-3 px-4">
+          {children}
+          {result?.hasFailedRead && (
+            <Notice
+              message={t('journal.readFailed')}
+              action={{ label: t('common.actions.retry'), onPress: retry }}
+            />
+          )}
+        </View>
+      }
+      ListFooterComponent={<View className="pb-6">{renderFooter()}</View>}
+      drawDistance={120}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      // A new entry must appear at the top, not above the visible rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

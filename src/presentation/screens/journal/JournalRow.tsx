@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, Text as NativeText, View } from 'react-native';
+
+import {
+  createExcerpt,
+  highlightWords,
+  splitWords,
+  type JournalRecord,
+  type TextSegment,
+} from '../../../core/journal/journalSearch';
+import { getDateParts } from '../../../core/time/isoDate';
+import { Text, type TextProps } from '../../components/Text';
+import { useFormatters, useLanguage } from '../../hooks/useFormatters';
+import { useTheme } from '../../theme/ThemeProvider';
+import { FONT_FAMILIES } from '../../theme/typography';
+
+const CARD_CLASS_NAME = 'flex-row gap-3 rounded-card border border-border bg-surface p-3';
+
+function HighlightedText({
+  segments,
+  ...props
+}: TextProps & { segments: TextSegment[] }): ReactElement {
+  const { colors } = useTheme();
+  const matchStyle = {
+    color: colors.text,
+    backgroundColor: colors.accentContainer,
+    fontFamily: FONT_FAMILIES[useLanguage()].bold,
+  };
+  // The user's text can be in another language than the interface.
+  return (
+    <Text {...props} style={{ writingDirection: 'auto' }}>
+      {segments.map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <NativeText key={index} style={matchStyle}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+interface JournalRowProps {
+  record: JournalRecord;
+  terms: readonly string[];
+  /** An entry shows an excerpt and opens the editor. An intention is shown whole. */
+  isEntry: boolean;
+  isFirstOfMonth: boolean;
+}
+
+export const JournalRow = memo(function JournalRow({
+  record: { id, date, prompt, text },
+  terms,
+  isEntry,
+  isFirstOfMonth,
+}: JournalRowProps): ReactElement {
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const content = (
+    <>
+      <View className="min-w-12 items-center self-start rounded-[14px] bg-surface-muted px-1.5 py-1.5">
+        <Text variant="small" color="textSecondary">
+          {formatDate(date, 'weekdayShort')}
+        </Text>
+        <Text variant="screenTitle" isTabular>
+          {getDateParts(date).day}
+        </Text>
+      </View>
+      <View className="flex-1 justify-center gap-0.5">
+        {prompt ? (
+          <HighlightedText
+            variant="caption"
+            weight="semibold"
+            color="accent"
+            numberOfLines={2}
+            segments={highlightWords(splitWords(prompt), terms)}
+          />
+        ) : null}
+        <HighlightedText
+          numberOfLines={isEntry ? 3 : undefined}
+          segments={isEntry ? createExcerpt(text, terms) : highlightWords(splitWords(text), terms)}
+        />
+      </View>
+    </>
+  );
+  return (
+    <View className="gap-2 px-4 pt-2">
+      {isFirstOfMonth && (
+        <Text role="heading" variant="sectionLabel" color="textSecondary" className="px-1 pt-3">
+          {formatDate(date, 'monthYear')}
+        </Text>
+      )}
+      {isEntry ? (
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('JournalEntry', { date, entryId: id })}
+          className={`${CARD_CLASS_NAME} active:bg-surface-muted`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible className={CARD_CLASS_NAME}>
+          {content}
+        </View>
+      )}
+    </View>
+  );
+});
