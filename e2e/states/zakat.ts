@@ -19,8 +19,8 @@ function openEstimates(page: Page, t: TFunction) {
 
 const zakatStates: ScreenState[] = [
   { name: 'empty', parameters: { sample: 'empty' } },
-  { name: 'due', height: 1800 },
-  { name: 'below-nisab', height: 1800, prepare: fillAmounts({ debts: '20000' }) },
+  { name: 'due', height: 2000 },
+  { name: 'below-nisab', height: 2000, prepare: fillAmounts({ debts: '20000' }) },
   {
     name: 'errors',
     height: 1150,
@@ -33,7 +33,7 @@ const zakatStates: ScreenState[] = [
   },
   {
     name: 'largest-amounts',
-    height: 1800,
+    height: 2000,
     prepare: fillAmounts({ cash: '9,999,999,999,999.99', gold: '10000000000000' }),
   },
   {

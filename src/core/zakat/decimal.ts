@@ -39,9 +39,12 @@ export function formatDecimal(
   digitCount: number,
   decimalSeparator: string,
 ): string {
+  if (value.startsWith('-')) {
+    // The left-to-right isolate keeps the sign first without reordering the text around it.
+    return `\u2066−${formatDecimal(value.slice(1), digitCount, decimalSeparator)}\u2069`;
+  }
   const [groupMark, decimalMark] = decimalSeparator === ',' ? ['.', ','] : [',', '.'];
   const [integer = '', fraction = ''] = value.split('.');
-  // The direction mark keeps the sign first inside right-to-left text.
-  const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupMark).replace('-', '\u200E−');
+  const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupMark);
   return [groupedInteger, fraction.padEnd(digitCount, '0')].filter(Boolean).join(decimalMark);
 }

@@ -30,7 +30,7 @@ export const qibla = {
       'Bayn can’t get a compass reading, so there is no needle. Face true north, then turn {{degrees}}° clockwise.',
   },
   nearKaaba:
-    'This close to the Kaaba, the direction changes from street to street. Follow a nearby mosque, or enter your exact coordinates.',
+    'This close to the Kaaba, the direction depends on exactly where you stand. Follow a nearby mosque, or enter your exact coordinates.',
   atKaaba: { title: 'You are at the Kaaba', message: 'Face the Kaaba from wherever you stand.' },
   noLocation: 'The Qibla depends on where you are. Your location stays on this phone.',
 };

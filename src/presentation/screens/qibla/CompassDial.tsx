@@ -53,7 +53,7 @@ export function CompassDial({
   hasHeading,
   isAligned,
 }: DialProps & { hasHeading: boolean; isAligned: boolean }): ReactElement {
-  const { t } = useFormatters();
+  const { t, language } = useFormatters();
   const { width, height } = useWindowDimensions();
   const size = Math.max(MIN_SIZE, Math.min(width - 64, height * 0.42, MAX_SIZE));
   const markerProps = { headingDegrees, radius: size * MARKER_ORBIT };
@@ -84,6 +84,7 @@ export function CompassDial({
           visibleCardinals.map(([name, degrees]) => (
             <DialMarker key={name} {...markerProps} bearingDegrees={degrees}>
               <Text
+                variant={language === 'ar' ? 'caption' : 'body'}
                 weight="bold"
                 color={name === 'north' ? 'danger' : 'textSecondary'}
                 maxFontSizeMultiplier={1.2}
