@@ -1,5 +1,11 @@
-import { getWeekday, listDates, type DateRange, type IsoDate } from '../time/isoDate';
-import type { RecurringTask, Task } from './taskSchema';
+import {
+  countDaysBetween,
+  getWeekday,
+  listDates,
+  type DateRange,
+  type IsoDate,
+} from '../time/isoDate';
+import type { Recurrence, RecurringTask, Task } from './taskSchema';
 
 export function occursOn({ startDate, endDate, weekdays }: RecurringTask, date: IsoDate): boolean {
   return date >= startDate && date <= (endDate ?? date) && weekdays.includes(getWeekday(date));
@@ -33,4 +39,18 @@ export function listTasksInRange(
   );
   const tasksById = new Map([...occurrences, ...storedTasks].map((task) => [task.id, task]));
   return [...tasksById.values()].filter(({ isSkipped }) => !isSkipped);
+}
+
+/** Returns how the series of `task` repeats from its date on, up to the end of the whole series. */
+export function findRecurrence(
+  recurringTasks: readonly RecurringTask[],
+  { seriesId, date }: Task,
+): Recurrence | undefined {
+  const remainingRecords = recurringTasks
+    .filter((other) => other.seriesId === seriesId && (other.endDate ?? date) >= date)
+    .sort((first, second) => countDaysBetween(second.startDate, first.startDate));
+  const [firstRecord] = remainingRecords;
+  return (
+    firstRecord && { weekdays: firstRecord.weekdays, endDate: remainingRecords.at(-1)?.endDate }
+  );
 }

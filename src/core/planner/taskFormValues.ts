@@ -69,6 +69,36 @@ export function convertToTaskInput(values: TaskFormValues, settings: LocatedSett
   };
 }
 
+/** Applies the user's `changes`, and updates the values that follow from them. */
+export function applyFormChanges(
+  values: TaskFormValues,
+  changes: Partial<TaskFormValues>,
+  settings: LocatedSettings,
+): TaskFormValues {
+  const nextValues = { ...values, ...changes };
+  const previousDate = convertToTaskInput(values, settings).date;
+  if (changes.date) {
+    // A start after midnight belongs to the night of the previous planner day.
+    const nightValues = { ...nextValues, plannerDate: addDays(changes.date, -1) };
+    const isPreviousNight = isSameSlot(
+      findTaskSlot(
+        { ...getStart(values), date: changes.date, interval: values.interval },
+        settings,
+      ),
+      nightValues,
+    );
+    nextValues.plannerDate = isPreviousNight ? nightValues.plannerDate : changes.date;
+  }
+  if (changes.interval && values.startType !== 'RELATIVE') {
+    nextValues.timeName = INTERVAL_TIME_NAMES[changes.interval].start;
+  }
+  const { date } = convertToTaskInput(nextValues, settings);
+  if (date !== previousDate && String(values.weekdays) === String(getWeekday(previousDate))) {
+    nextValues.weekdays = [getWeekday(date)];
+  }
+  return nextValues;
+}
+
 function hasOccurrence({ date, recurrence }: TaskInput): boolean {
   if (!recurrence?.endDate) return true;
   const { weekdays, endDate } = recurrence;

@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { PlannedInterval } from '../../../core/planner/buildPlannerDay';
+import { MINUTE_MS } from '../../../core/time/isoDate';
+import type { Formatters } from '../../../domain/i18n/createFormatters';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTaskActions } from './taskActions';
+
+interface IntervalHeaderProps extends Omit<PlannedInterval, 'tasks' | 'freeMinutes'> {
+  title: string;
+  /** Undefined hides the free time. */
+  freeMinutes?: number;
+  isCurrent: boolean;
+}
+
+function formatFreeTime({ t, formatDuration }: Formatters, freeMinutes: number): string {
+  if (freeMinutes === 0) return t('planner.full');
+  const duration = formatDuration(Math.abs(freeMinutes));
+  return t(freeMinutes > 0 ? 'planner.free' : 'planner.overfilled', { duration });
+}
+
+/** Pressing it adds a task to the interval. */
+export const IntervalHeader = memo(function IntervalHeader({
+  title,
+  plannerDate,
+  interval,
+  startMs,
+  endMs,
+  freeMinutes,
+  isCurrent,
+}: IntervalHeaderProps): ReactElement {
+  const formatters = useFormatters();
+  const { t, formatTime } = formatters;
+  const { openNewTask } = useTaskActions();
+  const heading = useIsCompactLayout() ? `${formatTime(startMs)} ${title}` : title;
+  const freeText = freeMinutes === undefined ? undefined : formatFreeTime(formatters, freeMinutes);
+  const plannedFraction = 1 - ((freeMinutes ?? 0) * MINUTE_MS) / (endMs - startMs);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[heading, freeText, isCurrent && t('planner.now'), t('planner.addTask')]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => openNewTask({ plannerDate, interval })}
+      className="min-h-11 flex-row items-center gap-2 ps-0.5 active:opacity-60"
+    >
+      <View className="flex-1">
+        <Text weight="bold">{heading}</Text>
+        {freeText && (
+          <View className="flex-row items-center gap-2">
+            <Text
+              variant="caption"
+              color={plannedFraction > 1 ? 'accent' : 'textSecondary'}
+              className="shrink"
+            >
+              {freeText}
+            </Text>
+            {plannedFraction > 0 && <ProgressBar fraction={plannedFraction} className="w-10" />}
+          </View>
+        )}
+      </View>
+      {isCurrent && (
+        <View>
+          <Badge label={t('planner.now')} />
+        </View>
+      )}
+      <View className="me-4 w-3.5 items-center">
+        <Icon source="plus" size={13} color="primary" />
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import type { TaskFormValues } from '../../../core/planner/taskFormSchema';
+import {
+  convertToTaskInput,
+  createFormValues,
+  createTaskFormSchema,
+} from '../../../core/planner/taskFormValues';
+import type { TaskInput } from '../../../core/planner/taskSchema';
+import { findTaskSlot } from '../../../core/planner/taskStart';
+import type { LocatedSettings } from '../../../core/settings/settingsSchema';
+import type { IsoDate } from '../../../core/time/isoDate';
+import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
+import { FormTextField } from '../../components/FormTextField';
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatInterval } from './formatTask';
+import { TaskFormFields } from './TaskFormFields';
+
+export interface TaskSubmission {
+  input: TaskInput;
+  isChanged: boolean;
+  /** Says where the task went, if that is not where the user added or found it. */
+  notice: string | undefined;
+}
+
+interface TaskFormSheetProps {
+  title: string;
+  subtitle?: string;
+  initialInput: TaskInput;
+  settings: LocatedSettings;
+  minimumDate?: IsoDate;
+  isRepeatHidden?: boolean;
+  onSubmit: (submission: TaskSubmission) => Promise<void>;
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+export function TaskFormSheet({
+  title,
+  subtitle,
+  initialInput,
+  onSubmit,
+  onDelete,
+  onClose,
+  ...fieldProps
+}: TaskFormSheetProps): ReactElement {
+  const formatters = useFormatters();
+  const { t, formatDate } = formatters;
+  const { settings } = fieldProps;
+  const [defaultValues] = useState(() => createFormValues(initialInput, settings));
+  const [resolver] = useState(() => zodResolver(createTaskFormSchema(settings)));
+  const form = useForm({ resolver, defaultValues });
+  const { isDirty } = form.formState;
+
+  function getNotice(values: TaskFormValues, input: TaskInput): string | undefined {
+    const slot = findTaskSlot(input, settings);
+    if (slot.interval !== values.interval) {
+      return t('planner.notices.movedToStart', { interval: formatInterval(formatters, slot) });
+    }
+    if (slot.plannerDate === defaultValues.plannerDate) return undefined;
+    return t('planner.notices.savedOnDate', { date: formatDate(input.date, 'medium') });
+  }
+
+  const submitForm = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    const input = convertToTaskInput(values, settings);
+    return onSubmit({ input, isChanged: isDirty, notice: getNotice(values, input) });
+  });
+
+  return (
+    <FormSheet {...{ title, subtitle, isDirty, onClose }} onSubmit={() => submitForm()}>
+      <FormTextField
+        autoFocus={initialInput.title === ''}
+        control={form.control}
+        name="title"
+        label={t('planner.form.title')}
+        placeholder={t('planner.form.titlePlaceholder')}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <TaskFormFields form={form} {...fieldProps} />
+      {onDelete && (
+        <Button
+          variant="danger"
+          icon="trash-can"
+          label={t('planner.form.delete')}
+          onPress={onDelete}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+
+import type { Undo } from '../../../domain/planner/applyWrites';
+import type { Services } from '../../../domain/services/Services';
+import { useShowSnackbar } from '../../components/Snackbar';
+import { useDomainAction } from '../../hooks/useDomainAction';
+
+type Action<Result> = (services: Services) => Promise<Result>;
+
+function callAction(services: Services, action: Action<unknown>): Promise<unknown> {
+  return action(services);
+}
+
+/**
+ * Returns a stable function that runs `action` and resolves to whether it succeeded. With
+ * `message`, it then offers undo. A function as `message` is called after `action`.
+ */
+export function useUndoableAction(): (
+  action: Action<Undo>,
+  message?: string | (() => string),
+) => Promise<boolean> {
+  const runAction = useDomainAction(callAction);
+  const showSnackbar = useShowSnackbar();
+  return useCallback(
+    (action, message) =>
+      runAction(async (services) => {
+        const undo = await action(services);
+        if (message === undefined) return;
+        showSnackbar({
+          message: typeof message === 'string' ? message : message(),
+          onUndo: () => void runAction(undo),
+        });
+      }),
+    [runAction, showSnackbar],
+  );
+}
