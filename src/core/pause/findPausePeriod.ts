@@ -14,3 +14,11 @@ export function findPausePeriod(
       (target === undefined || period[target]),
   );
 }
+
+/** Returns the period that covers `today`, or else one that starts later. */
+export function findUnfinishedPausePeriod(
+  periods: readonly PausePeriod[],
+  today: IsoDate,
+): PausePeriod | undefined {
+  return findPausePeriod(periods, today) ?? periods.find(({ startDate }) => startDate > today);
+}

@@ -1,1 +1,40 @@
-export const pause = {};
+export const pause = {
+  title: 'Pause',
+  subtitle: 'For days when you need a break. No reason is asked for.',
+  start: 'Start pause',
+  edit: 'Edit pause',
+  resume: 'Resume',
+  resumed: 'The pause has ended.',
+  remove: 'Remove this pause',
+  removed: 'Pause removed.',
+  startDate: 'First day',
+  endDate: 'Last day',
+  noEndDate: 'Until I resume',
+  endDateHint: 'With a last day, everything returns by itself the day after.',
+  targets: 'What to pause',
+  reminders: 'Prayer reminders',
+  remindersHint: 'Prayer times stay visible',
+  habits: 'Habits',
+  habitsHint: 'These days are left out of your week',
+  status: {
+    off: 'Take a break from reminders or habits',
+    upcoming: 'Starts {{date}}',
+    open: 'On until you resume',
+    through: 'On through {{date}}',
+  },
+  notice: {
+    both: 'Reminders and habits are paused.',
+    reminders: 'Prayer reminders are paused.',
+    habits: 'Habits are paused.',
+  },
+  noticeThrough: {
+    both: 'Reminders and habits are paused through {{date}}.',
+    reminders: 'Prayer reminders are paused through {{date}}.',
+    habits: 'Habits are paused through {{date}}.',
+  },
+  otherDay: 'Habits are paused on this day.',
+  errors: {
+    endBeforeStart: 'The last day can’t be before the first day.',
+    noTarget: 'Choose reminders, habits or both.',
+  },
+};

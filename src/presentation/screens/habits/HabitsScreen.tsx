@@ -1,3 +1,70 @@
-export function HabitsScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+
+import type { Habit, HabitFields } from '../../../core/habits/habitSchema';
+import { getWeekRange, type IsoDate } from '../../../core/time/isoDate';
+import { IconButton } from '../../components/IconButton';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { WeekSelector } from '../../components/WeekSelector';
+import { useToday } from '../../hooks/useClockValue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalePreferences } from '../../hooks/useLocalePreferences';
+import { ArchivedHabits } from './ArchivedHabits';
+import { DayHabits } from './DayHabits';
+import { HabitPauseNotice, PauseButton } from './HabitPause';
+import { HabitSheet } from './HabitSheet';
+import { BLANK_HABIT, HabitTemplates } from './HabitTemplates';
+import { StorageNotices } from './StorageNotices';
+import { useHabitRecords } from './useHabitRecords';
+import { WeekSummary } from './WeekSummary';
+
+export function HabitsScreen(): ReactElement {
+  const { t } = useFormatters();
+  const today = useToday();
+  // Undefined follows `today` across midnight.
+  const [selectedDate, setSelectedDate] = useState<IsoDate>();
+  const [draft, setDraft] = useState<Habit | HabitFields>();
+  const date = selectedDate ?? today;
+  const week = getWeekRange(date, useLocalePreferences().firstWeekday);
+  const records = useHabitRecords(week);
+  const isEmpty = records?.habits.every(({ archived }) => archived) ?? false;
+
+  const actions = (
+    <>
+      <PauseButton />
+      <IconButton
+        icon="plus"
+        variant="primary"
+        label={t('habits.add')}
+        onPress={() => setDraft(BLANK_HABIT)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Habits')} actions={actions} />}>
+      {!isEmpty && (
+        <WeekSelector
+          selectedDate={date}
+          onSelect={(nextDate) => setSelectedDate(nextDate === today ? undefined : nextDate)}
+        />
+      )}
+      <StorageNotices />
+      <HabitPauseNotice date={date} />
+      {records ? (
+        <>
+          {isEmpty ? (
+            <HabitTemplates onSelect={setDraft} />
+          ) : (
+            <DayHabits records={records} date={date} onEdit={setDraft} />
+          )}
+          {week.start <= today && <WeekSummary records={records} week={week} />}
+          <ArchivedHabits habits={records.habits} onEdit={setDraft} />
+        </>
+      ) : (
+        <LoadingState />
+      )}
+      {draft && <HabitSheet draft={draft} onClose={() => setDraft(undefined)} />}
+    </Screen>
+  );
 }

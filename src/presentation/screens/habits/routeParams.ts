@@ -1,1 +1,4 @@
-export type HabitsRouteParams = Record<never, never>;
+export type HabitsRouteParams = {
+  /** `date` is any `IsoDate` of the week to show. */
+  WeeklyReflection: { date?: string } | undefined;
+};

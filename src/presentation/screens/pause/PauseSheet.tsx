@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { findPausePeriod } from '../../../core/pause/findPausePeriod';
+import {
+  pauseFormSchema,
+  type PauseFields,
+  type PausePeriod,
+} from '../../../core/pause/pausePeriodSchema';
+import { deletePausePeriod, savePausePeriod } from '../../../domain/pause/pauseActions';
+import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
+import { useShowSnackbar } from '../../components/Snackbar';
+import { useToday } from '../../hooks/useClockValue';
+import { useDomainAction } from '../../hooks/useDomainAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { PauseFormFields } from './PauseFormFields';
+import { useResume } from './useResume';
+
+interface PauseSheetProps {
+  /** Undefined starts a new pause. */
+  period: PausePeriod | undefined;
+  onClose: () => void;
+}
+
+function EndPauseButton({
+  period,
+  onClose,
+}: PauseSheetProps & { period: PausePeriod }): ReactElement {
+  const { t } = useFormatters();
+  const showSnackbar = useShowSnackbar();
+  const savePeriod = useDomainAction(savePausePeriod);
+  const deletePeriod = useDomainAction(deletePausePeriod);
+  const resumePause = useResume();
+  const isCurrent = findPausePeriod([period], useToday()) !== undefined;
+
+  async function removePause(): Promise<void> {
+    if (!(await deletePeriod(period))) return;
+    showSnackbar({ message: t('pause.removed'), onUndo: () => savePeriod(period) });
+  }
+
+  return (
+    <Button
+      variant={isCurrent ? 'tonal' : 'outline'}
+      icon={isCurrent ? 'play' : 'trash'}
+      label={t(isCurrent ? 'pause.resume' : 'pause.remove')}
+      onPress={() => {
+        onClose();
+        void (isCurrent ? resumePause(period) : removePause());
+      }}
+    />
+  );
+}
+
+export function PauseSheet({ period, onClose }: PauseSheetProps): ReactElement {
+  const { t } = useFormatters();
+  const today = useToday();
+  const savePeriod = useDomainAction(savePausePeriod);
+  const {
+    startDate = today,
+    endDate = null,
+    pausesReminders = true,
+    pausesHabits = true,
+  } = period ?? {};
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(pauseFormSchema),
+    defaultValues: { startDate, endDate, pausesReminders, pausesHabits },
+  });
+
+  async function submitPause(fields: PauseFields): Promise<void> {
+    if (await savePeriod({ ...fields, id: period?.id })) onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('pause.title')}
+      subtitle={t('pause.subtitle')}
+      submitLabel={period ? undefined : t('pause.start')}
+      isDirty={formState.isDirty}
+      onSubmit={() => handleSubmit(submitPause)()}
+      onClose={onClose}
+    >
+      <PauseFormFields control={control} />
+      {period && <EndPauseButton period={period} onClose={onClose} />}
+    </FormSheet>
+  );
+}
