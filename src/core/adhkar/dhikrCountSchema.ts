@@ -6,10 +6,34 @@ export const ADHKAR_SESSIONS = ['MORNING', 'EVENING'] as const;
 
 /** In the order of recitation. The identifiers are stored, so they must not be renamed. */
 export const DHIKR_IDS = [
-  'openingPraise', 'ayatAlKursi', 'endOfBaqarah', 'ikhlas', 'falaq', 'nas', 'dominion', 'lifeAndDeath',
-  'sayyidAlIstighfar', 'witness', 'gratitude', 'health', 'sufficiency', 'pardon', 'knowerOfUnseen',
-  'nameOfAllah', 'contentment', 'everLiving', 'goodOfTheDay', 'fitrah', 'glorification', 'tahlilTen',
-  'tahlilHundred', 'numberOfCreation', 'beneficialKnowledge', 'repentance', 'perfectWords', 'salawat',
+  'openingPraise',
+  'ayatAlKursi',
+  'endOfBaqarah',
+  'ikhlas',
+  'falaq',
+  'nas',
+  'dominion',
+  'lifeAndDeath',
+  'sayyidAlIstighfar',
+  'witness',
+  'gratitude',
+  'health',
+  'sufficiency',
+  'pardon',
+  'knowerOfUnseen',
+  'nameOfAllah',
+  'contentment',
+  'everLiving',
+  'goodOfTheDay',
+  'fitrah',
+  'glorification',
+  'tahlilTen',
+  'tahlilHundred',
+  'numberOfCreation',
+  'beneficialKnowledge',
+  'repentance',
+  'perfectWords',
+  'salawat',
 ] as const;
 
 const MAX_REPEAT_COUNT = 100;

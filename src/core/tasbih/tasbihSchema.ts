@@ -6,7 +6,14 @@ import { parseWholeNumber } from '../text/parseNumber';
 import { dateTimeSchema } from '../time/isoDate';
 
 export const PHRASE_IDS = [
-  'subhanAllah', 'alhamdulillah', 'allahuAkbar', 'tahlil', 'istighfar', 'subhanAllahWaBihamdih', 'hawqalah', 'salawat',
+  'subhanAllah',
+  'alhamdulillah',
+  'allahuAkbar',
+  'tahlil',
+  'istighfar',
+  'subhanAllahWaBihamdih',
+  'hawqalah',
+  'salawat',
 ] as const;
 /** The counters that every user has. The identifiers are stored, so they must not be renamed. */
 export const PRESET_IDS = ['afterPrayer', ...PHRASE_IDS] as const;
@@ -52,7 +59,10 @@ export const tasbihPreferencesSchema = z.object({
 });
 
 export const targetFormSchema = z.object({
-  target: z.string().transform((text) => parseWholeNumber(text) ?? 0).pipe(targetSchema),
+  target: z
+    .string()
+    .transform((text) => parseWholeNumber(text) ?? 0)
+    .pipe(targetSchema),
 });
 
 export const labelFormSchema = z.object({

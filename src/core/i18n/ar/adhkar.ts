@@ -1,4 +1,50 @@
 import type { adhkar as source } from '../en/adhkar';
 import type { Translation } from '../Translation';
 
-export const adhkar: Translation<typeof source> = {};
+export const adhkar: Translation<typeof source> = {
+  title: 'الأذكار',
+  subtitle: 'الصباح والمساء',
+  sessions: { MORNING: 'الصباح', EVENING: 'المساء' },
+  links: { MORNING: 'أذكار الصباح', EVENING: 'أذكار المساء' },
+  progress: 'قرأت {{finishedCount}} من {{totalCount}}',
+  hint: 'المس أي موضع من البطاقة للعدّ.',
+  repeat_zero: '{{count}} مرة',
+  repeat_one: 'مرة واحدة',
+  repeat_two: 'مرتان',
+  repeat_few: '{{count}} مرات',
+  repeat_many: '{{count}} مرة',
+  repeat_other: '{{count}} مرة',
+  tally: '{{value}} من {{repeat}}',
+  takeBack: 'التراجع عن مرة من الذكر {{position}}',
+  finished: { MORNING: 'تمّت أذكار الصباح.', EVENING: 'تمّت أذكار المساء.' },
+  note: 'الألفاظ كما في «حصن المسلم»، وقد يجمع بين أكثر من رواية. ويختلف أهل العلم في درجة بعضها. ولم تخضع ترجمة المعاني لمراجعة علمية.',
+  names: {
+    ayatAlKursi: 'آية الكرسي',
+    endOfBaqarah: 'خواتيم سورة البقرة',
+    ikhlas: 'سورة الإخلاص',
+    falaq: 'سورة الفلق',
+    nas: 'سورة الناس',
+    sayyidAlIstighfar: 'سيد الاستغفار',
+  },
+  quranSource: 'القرآن الكريم {{reference}}',
+  books: {
+    abuDawud: 'أبو داود',
+    adabAlMufrad: 'الأدب المفرد',
+    ahmad: 'أحمد',
+    bukhari: 'البخاري',
+    hakim: 'الحاكم',
+    hisnAlMuslim: 'افتتاح الباب في حصن المسلم',
+    ibnAlSunni: 'ابن السني',
+    ibnMajah: 'ابن ماجه',
+    majmaAlZawaid: 'الطبراني، كما في مجمع الزوائد',
+    muslim: 'مسلم',
+    nasaiAmal: 'النسائي في عمل اليوم والليلة',
+    tirmidhi: 'الترمذي',
+  },
+  display: {
+    title: 'خيارات النص',
+    fontSize: 'حجم النص العربي',
+    transliteration: 'النطق بحروف لاتينية',
+    meaning: 'ترجمة المعنى',
+  },
+};

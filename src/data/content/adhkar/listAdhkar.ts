@@ -1,8 +1,4 @@
-import {
-  DHIKR_IDS,
-  type AdhkarSession,
-  type DhikrId,
-} from '../../../core/adhkar/dhikrCountSchema';
+import { DHIKR_IDS, type AdhkarSession, type DhikrId } from '../../../core/adhkar/dhikrCountSchema';
 import { CLOSING_ADHKAR } from './closingAdhkar';
 import type { Dhikr, DhikrDefinition } from './Dhikr';
 import { QURANIC_ADHKAR } from './quranicAdhkar';

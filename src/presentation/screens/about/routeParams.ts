@@ -1,1 +1,1 @@
-export type AboutRouteParams = Record<never, never>;
+export type AboutRouteParams = { About: undefined };

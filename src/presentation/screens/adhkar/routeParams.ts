@@ -1,1 +1,1 @@
-export type AdhkarRouteParams = Record<never, never>;
+export type AdhkarRouteParams = { Adhkar: undefined };

@@ -1,1 +1,1 @@
-export type TasbihRouteParams = Record<never, never>;
+export type TasbihRouteParams = { Tasbih: undefined };

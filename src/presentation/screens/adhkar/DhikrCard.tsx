@@ -1,0 +1,93 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Dhikr } from '../../../data/content/adhkar/Dhikr';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { findDhikrName, formatDhikrSources } from './describeDhikr';
+import { DhikrText } from './DhikrText';
+
+interface DhikrCardProps {
+  dhikr: Dhikr;
+  index: number;
+  count: number;
+  onChangeCount: (dhikr: Dhikr, delta: 1 | -1) => void;
+  onFinish: (index: number) => void;
+}
+
+function Tally({ count, repeat }: { count: number; repeat: number }): ReactElement {
+  const { t } = useFormatters();
+  const isFinished = count >= repeat;
+  return (
+    <View
+      className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 overflow-hidden rounded-full ${isFinished ? 'bg-primary' : 'bg-surface-muted'}`}
+    >
+      {isFinished ? (
+        <Icon source="check" size={14} color="onPrimary" />
+      ) : (
+        <View
+          className="absolute bottom-0 start-0 h-1 bg-primary"
+          style={{ width: `${(count / repeat) * 100}%` }}
+        />
+      )}
+      <Text isTabular variant="rowTitle" weight="bold" color={isFinished ? 'onPrimary' : 'primary'}>
+        {t('adhkar.tally', { value: count, repeat })}
+      </Text>
+    </View>
+  );
+}
+
+export const DhikrCard = memo(function DhikrCard({
+  dhikr,
+  index,
+  count,
+  onChangeCount,
+  onFinish,
+}: DhikrCardProps): ReactElement {
+  const { t } = useFormatters();
+  const position = index + 1;
+
+  function countDhikr(): void {
+    onChangeCount(dhikr, 1);
+    if (count + 1 === dhikr.repeat) onFinish(index);
+  }
+
+  return (
+    <View className="px-4 pb-3">
+      <Pressable
+        role="button"
+        testID={`dhikr-${dhikr.id}`}
+        onPress={countDhikr}
+        className={`gap-2 rounded-card border bg-surface p-4 active:bg-primary-container ${count >= dhikr.repeat ? 'border-primary' : 'border-border'}`}
+      >
+        <View className="flex-row items-center gap-2">
+          <Badge label={String(position)} tone="neutral" />
+          <Text weight="semibold" className="flex-1">
+            {findDhikrName(t, dhikr.id)}
+          </Text>
+          <Badge label={t('adhkar.repeat', { count: dhikr.repeat })} />
+        </View>
+        <DhikrText dhikr={dhikr} />
+        <Text variant="caption" color="textSecondary">
+          {formatDhikrSources(t, dhikr)}
+        </Text>
+        <View className="flex-row pe-[52px] pt-1">
+          <Tally count={count} repeat={dhikr.repeat} />
+        </View>
+      </Pressable>
+      {/* A sibling above the card, because a control must not contain another. */}
+      <View className="absolute bottom-[29px] end-[33px]">
+        <IconButton
+          icon="minus"
+          variant="muted"
+          label={t('adhkar.takeBack', { position })}
+          isDisabled={count === 0}
+          onPress={() => onChangeCount(dhikr, -1)}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import type { SvgIconProps } from '../../components/Icon';
+import { createBeadPath } from './beadPaths';
+
+const RING = { centerX: 12, centerY: 8.9, ringRadius: 7, beadCount: 12 };
+const BEAD_RADIUS = 1.55;
+const TASSEL = 'M11.5 16.5h1v1.9q1.6 1.6 2 5.1q-2.5.8-5 0q.4-3.5 2-5.1z';
+const BEADS = Array.from({ length: RING.beadCount }, (_, index) =>
+  createBeadPath(RING, index, BEAD_RADIUS),
+).join('');
+/** Matches the visual weight of a Font Awesome glyph of the same `size`. */
+const OPTICAL_SCALE = 1.45;
+
+export function BeadsIcon({ size, color }: SvgIconProps): ReactElement {
+  const length = size * OPTICAL_SCALE;
+  return (
+    <Svg aria-hidden width={length} height={length} viewBox="0 0 24 24">
+      <Path d={BEADS} fill={color} />
+      <Path d={TASSEL} fill={color} />
+    </Svg>
+  );
+}
