@@ -63,7 +63,7 @@ export const habits: Translation<typeof source> = {
     range: '{{start}} – {{end}} {{year}}',
     reflect: 'تأمّل',
     proportion: '{{name}}، {{completedDayCount}}/{{activeDayCount}} من الأيام',
-    noHabits: 'لا أيام للعادات في هذا الأسبوع.',
+    noHabits: 'لا عادات لعرضها في هذا الأسبوع.',
   },
   reflection: {
     title: 'التأمل الأسبوعي',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const pause: Translation<typeof source> = {
   title: 'إيقاف مؤقت',
-  subtitle: 'للأيام التي تحتاج فيها إلى استراحة، دون سؤال عن السبب.',
+  subtitle: 'لأيام الاستراحة، دون سؤال عن السبب.',
   start: 'بدء الإيقاف المؤقت',
   edit: 'تعديل الإيقاف',
   resume: 'استئناف',
@@ -18,7 +18,7 @@ export const pause: Translation<typeof source> = {
   reminders: 'تذكيرات الصلاة',
   remindersHint: 'تبقى المواقيت ظاهرة',
   habits: 'العادات',
-  habitsHint: 'لا تُحسب هذه الأيام من أسبوعك',
+  habitsHint: 'لا تُحسب هذه الأيام من الأسبوع',
   status: {
     off: 'استراحة من التذكيرات أو العادات',
     upcoming: 'يبدأ {{date}}',

@@ -60,7 +60,7 @@ export const habits = {
     range: '{{start}} – {{end}} {{year}}',
     reflect: 'Reflect',
     proportion: '{{name}}, {{completedDayCount}}/{{activeDayCount}} days',
-    noHabits: 'No habit days in this week.',
+    noHabits: 'No habits to show for this week.',
   },
   reflection: {
     title: 'Weekly reflection',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Habit, HabitFields } from '../../../core/habits/habitSchema';
 import { getWeekRange, type IsoDate } from '../../../core/time/isoDate';
+import { habitCollection } from '../../../data/collections/habits';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -10,6 +11,7 @@ import { WeekSelector } from '../../components/WeekSelector';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalePreferences } from '../../hooks/useLocalePreferences';
+import { useRecords } from '../../hooks/useRecords';
 import { ArchivedHabits } from './ArchivedHabits';
 import { DayHabits } from './DayHabits';
 import { HabitPauseNotice, PauseButton } from './HabitPause';
@@ -25,10 +27,10 @@ export function HabitsScreen(): ReactElement {
   // Undefined follows `today` across midnight.
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const [draft, setDraft] = useState<Habit | HabitFields>();
-  const date = selectedDate ?? today;
+  const isEmpty = useRecords(habitCollection)?.every(({ archived }) => archived) ?? false;
+  const date = isEmpty ? today : (selectedDate ?? today);
   const week = getWeekRange(date, useLocalePreferences().firstWeekday);
   const records = useHabitRecords(week);
-  const isEmpty = records?.habits.every(({ archived }) => archived) ?? false;
 
   const actions = (
     <>
