@@ -1,7 +1,9 @@
 import { createHafs, type Juz } from 'quran-meta';
 
 import { listReferences, SURAH_COUNT } from '../../src/core/quran/ayahReference';
+import { buildWordIndex } from '../../src/core/quran/wordIndex';
 import type { QuranMetadata } from '../../src/data/content/quranMetadata';
+import { buildSurahIndex } from './buildSurahIndex';
 import {
   readSourceAyahs,
   readSourceSurahs,
@@ -61,15 +63,21 @@ function createMetadata(arabicTexts: string[]): QuranMetadata {
   };
 }
 
-/** Writes the Arabic text, the translations and the metadata. */
+function writeJsonFile(name: string, value: unknown): void {
+  writeGeneratedFile(`${OUTPUT_DIRECTORY}/${name}.json`, JSON.stringify(value));
+}
+
+/** Writes the Arabic text, the translations, their search indices and the metadata. */
 export function generateQuran(): void {
-  const arabicTexts = readSourceAyahs().map(({ text }) => text);
+  const ayahs = readSourceAyahs();
+  const arabicTexts = ayahs.map(({ text }) => text);
   writeTextModule('arabic', arabicTexts);
+  writeJsonFile('arabic.index', buildWordIndex(ayahs.map(({ textSimple }) => textSimple)));
   for (const [translationId, fileName] of Object.entries(TRANSLATION_FILES)) {
-    writeTextModule(translationId, readSourceTranslation(fileName));
+    const texts = readSourceTranslation(fileName);
+    writeTextModule(translationId, texts);
+    writeJsonFile(`${translationId}.index`, buildWordIndex(texts));
   }
-  writeGeneratedFile(
-    `${OUTPUT_DIRECTORY}/metadata.json`,
-    JSON.stringify(createMetadata(arabicTexts)),
-  );
+  writeJsonFile('metadata', createMetadata(arabicTexts));
+  writeJsonFile('surahIndex', buildSurahIndex());
 }

@@ -1,0 +1,11 @@
+import { normalizeDigits } from '../text/parseNumber';
+
+/** A surah number, then optionally an ayah number. A trailing separator is still being typed. */
+const NUMERIC_QUERY_PATTERN = /^(\d+)(?:[\s:.,/\u060c\u066b-]+(\d+)?)?$/;
+
+/** Reads `36`, `2:255` or `2 255` in any digits. The numbers are not range-checked. */
+export function parseNumericQuery(query: string): { surah: number; ayah?: number } | null {
+  const [, surah, ayah] = NUMERIC_QUERY_PATTERN.exec(normalizeDigits(query).trim()) ?? [];
+  if (surah === undefined) return null;
+  return { surah: Number(surah), ayah: ayah === undefined ? undefined : Number(ayah) };
+}

@@ -1,0 +1,24 @@
+import { splitSearchWords } from './splitSearchWords';
+import { createWordMatcher } from './wordIndex';
+
+export interface TextSegment {
+  text: string;
+  isHighlighted: boolean;
+}
+
+const WORD_PATTERN = /([\p{L}\p{M}'\u2019]+)/u;
+
+/** Divides `text` so that each word that matches a word of `query` is a segment of its own. */
+export function splitHighlights(text: string, query: string): TextSegment[] {
+  const matchers = splitSearchWords(query).map(createWordMatcher);
+  const segments: TextSegment[] = [];
+  text.split(WORD_PATTERN).forEach((token, index) => {
+    // The pattern's capture group puts the words at the odd indices.
+    const word = index % 2 === 1 ? splitSearchWords(token).join('') : '';
+    const isHighlighted = matchers.some((isMatch) => isMatch(word));
+    const lastSegment = segments[segments.length - 1];
+    if (lastSegment?.isHighlighted === isHighlighted) lastSegment.text += token;
+    else segments.push({ text: token, isHighlighted });
+  });
+  return segments;
+}

@@ -1,0 +1,39 @@
+import { getAyahCount, isValidReference, type AyahReference } from '../../core/quran/ayahReference';
+import { foldSurahName } from '../../core/quran/foldSurahName';
+import { parseNumericQuery } from '../../core/quran/parseNumericQuery';
+import { normalizeDigits } from '../../core/text/parseNumber';
+import { searchQuran } from '../../data/content/searchQuran';
+import { searchSurahs } from '../../data/content/searchSurahs';
+
+export interface SearchResults {
+  surahs: number[];
+  ayahs: AyahReference[];
+  /** With `ayah`, `surahs` holds the surah that has no such ayah. */
+  outOfRangeField?: 'surah' | 'ayah';
+}
+
+const SURAH_WORD_PATTERN = /^(s(u|oo)ra[ht]?|سور[ةه])\s+/i;
+const NAME_AND_AYAH_PATTERN = /^(\D+?)[\s:]+(\d+)$/;
+const AYAT_AL_KURSI_PATTERN = /^(aiat?[ahu]*l?|ايه)?(kursi|الكرسي)$/;
+const AYAT_AL_KURSI = { surah: 2, ayah: 255 };
+
+function resolveNumbers(surah: number, ayah?: number): SearchResults {
+  if (getAyahCount(surah) === 0) return { surahs: [], ayahs: [], outOfRangeField: 'surah' };
+  if (ayah === undefined) return { surahs: [surah], ayahs: [] };
+  if (isValidReference({ surah, ayah })) return { surahs: [], ayahs: [{ surah, ayah }] };
+  return { surahs: [surah], ayahs: [], outOfRangeField: 'ayah' };
+}
+
+/** Interprets the search field: a surah's number or name, a reference, or words of the text. */
+export function resolveSearchQuery(query: string, translationId: string): SearchResults {
+  const surahQuery = normalizeDigits(query).trim().replace(SURAH_WORD_PATTERN, '');
+  const numbers = parseNumericQuery(surahQuery);
+  if (numbers) return resolveNumbers(numbers.surah, numbers.ayah);
+
+  const [, name, ayah] = NAME_AND_AYAH_PATTERN.exec(surahQuery) ?? [];
+  const [namedSurah] = name === undefined ? [] : searchSurahs(name);
+  if (namedSurah !== undefined) return resolveNumbers(namedSurah, Number(ayah));
+
+  if (AYAT_AL_KURSI_PATTERN.test(foldSurahName(query))) return { surahs: [], ayahs: [AYAT_AL_KURSI] };
+  return { surahs: searchSurahs(surahQuery), ayahs: searchQuran(query, translationId) };
+}
