@@ -10,6 +10,9 @@ export function createAyahFormSchema(surah: number): z.ZodType<{ ayah: number },
     ayah: z
       .string()
       .transform((text) => parseWholeNumber(text) ?? 0)
-      .refine((ayah) => isValidReference({ surah, ayah }), 'quran.goTo.invalid' satisfies ParseKeys),
+      .refine(
+        (ayah) => isValidReference({ surah, ayah }),
+        'quran.goTo.invalid' satisfies ParseKeys,
+      ),
   });
 }

@@ -54,7 +54,10 @@ export function getReadAyahCount(progress: QuranProgress, surah: number): number
 }
 
 /** Moves the saved position, and adds the ayahs of that surah up to it. It never subtracts. */
-export function applyReadMark(progress: QuranProgress, { surah, ayah }: AyahReference): QuranProgress {
+export function applyReadMark(
+  progress: QuranProgress,
+  { surah, ayah }: AyahReference,
+): QuranProgress {
   return quranProgressSchema.parse({
     ...progress,
     lastSurah: surah,

@@ -39,7 +39,10 @@ function isWholeWord(word: string, term: string): boolean {
 }
 
 /** Returns masks by word code, in which bit n is set if the word matches term n. */
-function buildTermMasks(index: WordIndex, terms: string[]): Record<'partial' | 'whole', Int32Array> {
+function buildTermMasks(
+  index: WordIndex,
+  terms: string[],
+): Record<'partial' | 'whole', Int32Array> {
   const words = vocabularyCache.get(index) ?? index.vocabulary.split(' ');
   vocabularyCache.set(index, words);
   const partial = new Int32Array(words.length + 1);

@@ -1,4 +1,8 @@
-import { isValidReference, listReferences, type AyahReference } from '../../core/quran/ayahReference';
+import {
+  isValidReference,
+  listReferences,
+  type AyahReference,
+} from '../../core/quran/ayahReference';
 import { parseNumericQuery } from '../../core/quran/parseNumericQuery';
 import { hasArabicScript, splitSearchWords } from '../../core/quran/splitSearchWords';
 import { searchWordIndex, type WordIndex } from '../../core/quran/wordIndex';

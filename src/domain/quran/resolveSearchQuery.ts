@@ -8,8 +8,10 @@ import { searchSurahs } from '../../data/content/searchSurahs';
 export interface SearchResults {
   surahs: number[];
   ayahs: AyahReference[];
-  /** With `ayah`, `surahs` holds the surah that has no such ayah. */
-  outOfRangeField?: 'surah' | 'ayah';
+  /** True if `ayahs` were found by their words. */
+  isTextSearch?: boolean;
+  /** True if a number is too large or 0. `surahs` is then empty unless only the ayah is wrong. */
+  isOutOfRange?: boolean;
 }
 
 const SURAH_WORD_PATTERN = /^(s(u|oo)ra[ht]?|سور[ةه])\s+/i;
@@ -18,10 +20,10 @@ const AYAT_AL_KURSI_PATTERN = /^(aiat?[ahu]*l?|ايه)?(kursi|الكرسي)$/;
 const AYAT_AL_KURSI = { surah: 2, ayah: 255 };
 
 function resolveNumbers(surah: number, ayah?: number): SearchResults {
-  if (getAyahCount(surah) === 0) return { surahs: [], ayahs: [], outOfRangeField: 'surah' };
+  if (getAyahCount(surah) === 0) return { surahs: [], ayahs: [], isOutOfRange: true };
   if (ayah === undefined) return { surahs: [surah], ayahs: [] };
   if (isValidReference({ surah, ayah })) return { surahs: [], ayahs: [{ surah, ayah }] };
-  return { surahs: [surah], ayahs: [], outOfRangeField: 'ayah' };
+  return { surahs: [surah], ayahs: [], isOutOfRange: true };
 }
 
 /** Interprets the search field: a surah's number or name, a reference, or words of the text. */
@@ -34,6 +36,11 @@ export function resolveSearchQuery(query: string, translationId: string): Search
   const [namedSurah] = name === undefined ? [] : searchSurahs(name);
   if (namedSurah !== undefined) return resolveNumbers(namedSurah, Number(ayah));
 
-  if (AYAT_AL_KURSI_PATTERN.test(foldSurahName(query))) return { surahs: [], ayahs: [AYAT_AL_KURSI] };
-  return { surahs: searchSurahs(surahQuery), ayahs: searchQuran(query, translationId) };
+  if (AYAT_AL_KURSI_PATTERN.test(foldSurahName(query)))
+    return { surahs: [], ayahs: [AYAT_AL_KURSI] };
+  return {
+    surahs: searchSurahs(surahQuery),
+    ayahs: searchQuran(query, translationId),
+    isTextSearch: true,
+  };
 }

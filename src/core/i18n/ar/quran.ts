@@ -73,6 +73,7 @@ export const quran: Translation<typeof source> = {
   },
   translation: {
     title: 'ترجمة المعاني',
+    settingTitle: 'ترجمة معاني القرآن',
     choose: 'اختيار ترجمة',
     names: {
       'en-pickthall': 'مارمادوك بكثال',

@@ -66,6 +66,7 @@ export const quran = {
   },
   translation: {
     title: 'Translation',
+    settingTitle: 'Quran translation',
     choose: 'Choose a translation',
     names: {
       'en-pickthall': 'Marmaduke Pickthall',

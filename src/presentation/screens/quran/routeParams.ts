@@ -1,1 +1,4 @@
-export type QuranRouteParams = Record<never, never>;
+export type QuranRouteParams = {
+  QuranReader: { surah: number; ayah?: number };
+  QuranBookmarks: undefined;
+};

@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { AyahReference } from '../../../core/quran/ayahReference';
+import { hasArabicScript } from '../../../core/quran/splitSearchWords';
+import { loadSurah } from '../../../data/content/loadSurah';
+import { formatPosition } from '../../../domain/quran/formatSurahName';
+import { ArabicText } from '../../components/ArabicText';
+import { Badge } from '../../components/Badge';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { TEXT_VARIANTS } from '../../theme/typography';
+import { TranslationText } from './TranslationText';
+import { useOpenReader } from './useOpenReader';
+
+const EXCERPT_LINE_COUNT = 2;
+
+interface AyahPreviewProps extends AyahReference {
+  /** The words that found this ayah. Without it, only the beginning of the ayah is shown. */
+  query?: string;
+}
+
+/** An ayah in a list of search results or bookmarks. It opens the reader there. */
+export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElement {
+  const { language } = useFormatters();
+  const { translationId } = useSettings();
+  const openReader = useOpenReader();
+  const { ayahs } = useMemo(() => loadSurah(surah, translationId), [surah, translationId]);
+  const { arabic = '', translation = '' } = ayahs[ayah - 1] ?? {};
+  const isExcerpt = query === undefined;
+  const numberOfLines = isExcerpt ? EXCERPT_LINE_COUNT : undefined;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openReader({ surah, ayah })}
+      className="gap-2 p-4 active:bg-surface-muted"
+    >
+      <Badge label={formatPosition({ surah, ayah }, language)} />
+      {(isExcerpt || hasArabicScript(query)) && (
+        <ArabicText fontSize={TEXT_VARIANTS.headline.fontSize} numberOfLines={numberOfLines}>
+          {arabic}
+        </ArabicText>
+      )}
+      {translation !== '' && (
+        <TranslationText text={translation} query={query} numberOfLines={numberOfLines} />
+      )}
+    </Pressable>
+  );
+}

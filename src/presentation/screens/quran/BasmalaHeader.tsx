@@ -1,0 +1,23 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { loadSurah } from '../../../data/content/loadSurah';
+import { ArabicText } from '../../components/ArabicText';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function BasmalaHeader(): ReactElement {
+  const { colors } = useTheme();
+  const basmala = useMemo(() => loadSurah(1, 'none').ayahs[0]?.arabic ?? '', []);
+  return (
+    <View className="mx-4 mb-1 overflow-hidden rounded-card border border-border px-2 py-2">
+      <LinearGradient
+        colors={[colors.primaryContainer, colors.surface]}
+        style={StyleSheet.absoluteFill}
+      />
+      <ArabicText isCentered color="primary">
+        {basmala}
+      </ArabicText>
+    </View>
+  );
+}
