@@ -56,7 +56,7 @@ export const SURAH_NAMES: SurahNames[] = [
   ['At-Tur', 'The Mount'],
   ['An-Najm', 'The Star'],
   ['Al-Qamar', 'The Moon'],
-  ['Ar-Rahman', 'The Most Merciful'],
+  ['Ar-Rahman', 'The Most Merciful', 'Ar-Rehman'],
   ['Al-Waqi’ah', 'The Inevitable Event'],
   ['Al-Hadid', 'Iron'],
   ['Al-Mujadilah', 'The Pleading Woman'],
