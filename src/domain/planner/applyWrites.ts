@@ -5,8 +5,11 @@ import { getRecordPartition } from '../../data/storage/partitions';
 import type { Repository } from '../../data/storage/Repository';
 import { getCacheKey } from '../../data/storage/storageKeys';
 
-/** Restores the records that a change replaced. */
-export type Undo = () => Promise<unknown>;
+export interface AppliedChange {
+  writeCount: number;
+  /** Restores the records that the change replaced. */
+  undo(): Promise<unknown>;
+}
 
 export interface RecordWrite {
   collection: RecordCollection<StoredRecord>;
@@ -77,7 +80,10 @@ async function updateKeys(
  * Applies `writes` as one change. Across keys, removals wait until the other writes are stored, so
  * that an interruption loses no task. If a step fails, the change is reverted and this rejects.
  */
-export async function applyWrites(repository: Repository, writes: RecordWrite[]): Promise<Undo> {
+export async function applyWrites(
+  repository: Repository,
+  writes: RecordWrite[],
+): Promise<AppliedChange> {
   const inverseWrites: RecordWrite[] = [];
   const removals = writes.filter(({ isRemoval }) => isRemoval);
   const additions = writes.filter(({ isRemoval }) => !isRemoval);
@@ -93,5 +99,5 @@ export async function applyWrites(repository: Repository, writes: RecordWrite[])
     await updateKeys(repository, inverseWrites);
     throw error;
   }
-  return () => applyWrites(repository, inverseWrites);
+  return { writeCount: writes.length, undo: () => applyWrites(repository, inverseWrites) };
 }

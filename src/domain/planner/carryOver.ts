@@ -3,7 +3,7 @@ import type { IsoDate } from '../../core/time/isoDate';
 import { plannerStateDocument } from '../../data/collections/planner';
 import { updateDocument } from '../../data/storage/records';
 import type { Services } from '../services/Services';
-import { applyWrites, type Undo } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
 import { listReplacementWrites } from './taskWrites';
 
 /** Records that the offer of the planner day `date` was answered, so that it is not repeated. */
@@ -15,11 +15,11 @@ export async function carryOverTasks(
   services: Services,
   tasks: Task[],
   date: IsoDate,
-): Promise<Undo> {
-  const undo = await applyWrites(
+): Promise<AppliedChange> {
+  const change = await applyWrites(
     services.repository,
     tasks.flatMap((task) => listReplacementWrites(services, task, { ...task, date })),
   );
   await dismissCarryOver(services, date);
-  return undo;
+  return change;
 }

@@ -5,12 +5,16 @@ import type { LocatedSettings } from '../../core/settings/settingsSchema';
 import { addDays, countDaysBetween, type IsoDate } from '../../core/time/isoDate';
 import { taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createSave, type Undo } from './applyWrites';
+import { applyWrites, createSave, type AppliedChange } from './applyWrites';
 import { loadPlannerDay } from './loadPlannerDay';
 import { createTask } from './taskWrites';
 
 /** Adds a one-off copy of `task` on the calendar date `date`. */
-export async function copyTask(services: Services, task: Task, date: IsoDate): Promise<Undo> {
+export async function copyTask(
+  services: Services,
+  task: Task,
+  date: IsoDate,
+): Promise<AppliedChange> {
   const copy = createTask(services, { ...task, date });
   return applyWrites(services.repository, [createSave(taskCollection, copy)]);
 }
@@ -26,7 +30,7 @@ export async function copyDay(
   day: PlannerDay,
   date: IsoDate,
   settings: LocatedSettings,
-): Promise<{ copyCount: number; undo: Undo }> {
+): Promise<AppliedChange> {
   const existingTasks = listDayTasks(await loadPlannerDay(services, date, settings));
   const existingKeys = new Set(existingTasks.map(({ task }) => getDuplicateKey(task)));
   const existingOccurrenceKeys = new Set(
@@ -40,5 +44,5 @@ export async function copyDay(
       (task) => !task.seriesId || !existingOccurrenceKeys.has(`${task.date}/${task.seriesId}`),
     )
     .map((task) => createSave(taskCollection, createTask(services, task)));
-  return { copyCount: writes.length, undo: await applyWrites(services.repository, writes) };
+  return applyWrites(services.repository, writes);
 }

@@ -6,7 +6,7 @@ import { getRecordPartition } from '../../data/storage/partitions';
 import type { Repository } from '../../data/storage/Repository';
 import type { Services } from '../services/Services';
 import { applyWrites, createDeletion, createSave } from './applyWrites';
-import type { RecordWrite, Undo } from './applyWrites';
+import type { RecordWrite, AppliedChange } from './applyWrites';
 import { createRecurringTask, createTask } from './taskWrites';
 
 /** Returns the stored occurrences of the series of `occurrence`, from its date on. */
@@ -38,7 +38,10 @@ async function listEndWrites(
 }
 
 /** Deletes `occurrence` and the following ones, except those that are already completed. */
-export async function deleteSeries({ repository }: Services, occurrence: Task): Promise<Undo> {
+export async function deleteSeries(
+  { repository }: Services,
+  occurrence: Task,
+): Promise<AppliedChange> {
   const storedOccurrences = await loadFollowingOccurrences(repository, occurrence);
   return applyWrites(repository, [
     ...(await listEndWrites(repository, occurrence, occurrence.date)),
@@ -59,7 +62,7 @@ export async function editSeries(
   services: Services,
   occurrence: Task,
   input: TaskInput,
-): Promise<Undo> {
+): Promise<AppliedChange> {
   const { repository } = services;
   const { seriesId = occurrence.id, sortOrder, createdAt, done } = occurrence;
   const splitDate = input.recurrence && input.date < occurrence.date ? input.date : occurrence.date;

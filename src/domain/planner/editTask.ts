@@ -3,11 +3,15 @@ import type { Task, TaskInput } from '../../core/planner/taskSchema';
 import { recurringTaskCollection, taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
 import { applyWrites, createDeletion, createSave, createTaskRemoval } from './applyWrites';
-import type { Undo } from './applyWrites';
+import type { AppliedChange } from './applyWrites';
 import { createRecurringTask, listReplacementWrites } from './taskWrites';
 
 /** Edits a one-off task or a single occurrence. `input.recurrence` turns it into a series. */
-export async function editTask(services: Services, task: Task, input: TaskInput): Promise<Undo> {
+export async function editTask(
+  services: Services,
+  task: Task,
+  input: TaskInput,
+): Promise<AppliedChange> {
   const { repository } = services;
   if (!input.recurrence) {
     return applyWrites(repository, listReplacementWrites(services, task, { ...task, ...input }));
@@ -26,7 +30,7 @@ export async function setTaskDone(
   { repository }: Services,
   task: Task,
   done: boolean,
-): Promise<Undo> {
+): Promise<AppliedChange> {
   const save = createSave(taskCollection, { ...task, done });
   const recurringTask = findRecurringTask(await repository.load(recurringTaskCollection), task);
   const derivedTask =
@@ -36,6 +40,6 @@ export async function setTaskDone(
 }
 
 /** Deletes a one-off task or a single occurrence. */
-export async function deleteTask({ repository }: Services, task: Task): Promise<Undo> {
+export async function deleteTask({ repository }: Services, task: Task): Promise<AppliedChange> {
   return applyWrites(repository, [createTaskRemoval(task)]);
 }

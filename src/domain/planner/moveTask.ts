@@ -5,7 +5,7 @@ import type { LocatedSettings } from '../../core/settings/settingsSchema';
 import type { IsoDate } from '../../core/time/isoDate';
 import { taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createSave, type Undo } from './applyWrites';
+import { applyWrites, createSave, type AppliedChange } from './applyWrites';
 import { loadPlannerDay } from './loadPlannerDay';
 import { listReplacementWrites } from './taskWrites';
 
@@ -20,7 +20,7 @@ export async function moveTaskToInterval(
   task: Task,
   { plannerDate, interval, index }: MoveTarget,
   settings: LocatedSettings,
-): Promise<Undo> {
+): Promise<AppliedChange> {
   const { intervals } = await loadPlannerDay(services, plannerDate, settings);
   const siblings = intervals
     .flatMap(({ tasks }) => tasks)
@@ -39,6 +39,10 @@ export async function moveTaskToInterval(
 }
 
 /** Moves `task` to the calendar date `date`, with its start time. */
-export async function moveTaskToDate(services: Services, task: Task, date: IsoDate): Promise<Undo> {
+export async function moveTaskToDate(
+  services: Services,
+  task: Task,
+  date: IsoDate,
+): Promise<AppliedChange> {
   return applyWrites(services.repository, listReplacementWrites(services, task, { ...task, date }));
 }

@@ -1,5 +1,5 @@
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useWindowDimensions, View, type HostInstance } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { TimeName } from '../../../core/prayer/prayerNames';
 import { Icon } from '../../components/Icon';
@@ -70,19 +70,13 @@ const TimelineMarker = memo(function TimelineMarker({
 
 interface TimelineRowProps extends TimelineMarkerProps {
   label: string;
-  ref?: Ref<HostInstance>;
   children: ReactNode;
 }
 
 /** A time and its node on the timeline, beside `children`. A compact layout omits the time. */
-export function TimelineRow({
-  label,
-  ref,
-  children,
-  ...markerProps
-}: TimelineRowProps): ReactElement {
+export function TimelineRow({ label, children, ...markerProps }: TimelineRowProps): ReactElement {
   return (
-    <View ref={ref} collapsable={false} role="group" aria-label={label} className="flex-row gap-2">
+    <View role="group" aria-label={label} className="flex-row gap-2">
       <TimelineMarker {...markerProps} />
       <View className="flex-1 gap-1.5 pb-2">{children}</View>
     </View>

@@ -3,9 +3,10 @@ import type { TaskDetails, TaskStart } from '../../../core/planner/taskSchema';
 import { WEEKDAYS } from '../../../core/time/isoDate';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
 
+/** With `plannerDate`, Friday's Dhuhr reads Jumu'ah. */
 export function formatInterval(
   { t, formatTimeName }: Formatters,
-  { plannerDate, interval }: PlannerSlot,
+  { plannerDate, interval }: Partial<PlannerSlot> & Pick<PlannerSlot, 'interval'>,
 ): string {
   const { start, end } = INTERVAL_TIME_NAMES[interval];
   return t('planner.intervalName', {

@@ -1,1 +1,3 @@
-export type PlannerRouteParams = Record<never, never>;
+export type PlannerRouteParams = {
+  RecurringTasks: undefined;
+};

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { Undo } from '../../../domain/planner/applyWrites';
+import type { AppliedChange } from '../../../domain/planner/applyWrites';
 import type { Services } from '../../../domain/services/Services';
 import { useShowSnackbar } from '../../components/Snackbar';
 import { useDomainAction } from '../../hooks/useDomainAction';
@@ -13,22 +13,22 @@ function callAction(services: Services, action: Action<unknown>): Promise<unknow
 
 /**
  * Returns a stable function that runs `action` and resolves to whether it succeeded. With
- * `message`, it then offers undo. A function as `message` is called after `action`.
+ * `message`, it then offers undo.
  */
 export function useUndoableAction(): (
-  action: Action<Undo>,
-  message?: string | (() => string),
+  action: Action<AppliedChange>,
+  message?: string | ((change: AppliedChange) => string),
 ) => Promise<boolean> {
   const runAction = useDomainAction(callAction);
   const showSnackbar = useShowSnackbar();
   return useCallback(
     (action, message) =>
       runAction(async (services) => {
-        const undo = await action(services);
+        const change = await action(services);
         if (message === undefined) return;
         showSnackbar({
-          message: typeof message === 'string' ? message : message(),
-          onUndo: () => void runAction(undo),
+          message: typeof message === 'string' ? message : message(change),
+          onUndo: change.writeCount > 0 ? () => void runAction(change.undo) : undefined,
         });
       }),
     [runAction, showSnackbar],

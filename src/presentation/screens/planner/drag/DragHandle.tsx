@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from '../../../components/Icon';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTaskActions, type TaskItem } from '../taskActions';
+import { useDragController, useMeasuredView } from './DragContext';
+
+/** Below the 8 to 10 points at which a scroll view takes the touch on Android and iOS. */
+const ACTIVATION_DISTANCE = 5;
+
+/** A tap opens the task's menu and a vertical pan drags it. The rest of the card scrolls. */
+export function DragHandle({ item }: { item: TaskItem }): ReactElement {
+  const { t } = useFormatters();
+  const { runTaskAction } = useTaskActions();
+  const { startPointerY, offsetY, startDrag, endDrag } = useDragController();
+  const viewRef = useMeasuredView(item.task.id);
+  const pickUpTask = (): void => startDrag(item);
+
+  // `absoluteY` is used because the handle's own coordinates shift during auto-scroll.
+  const gesture = usePanGesture({
+    activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: ({ absoluteY }) => {
+      'worklet';
+      startPointerY.set(absoluteY);
+    },
+    onActivate: ({ absoluteY }) => {
+      'worklet';
+      offsetY.set(absoluteY - startPointerY.get());
+      scheduleOnRN(pickUpTask);
+    },
+    onUpdate: ({ absoluteY }) => {
+      'worklet';
+      offsetY.set(absoluteY - startPointerY.get());
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(endDrag, canceled);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Pressable
+        ref={viewRef}
+        role="button"
+        aria-label={t('planner.task.options', { title: item.task.title })}
+        accessibilityHint={t('planner.task.optionsHint')}
+        onPress={() => runTaskAction('openMenu', item)}
+        className="w-11 items-center justify-center active:bg-surface-muted"
+      >
+        <Icon source="grip-lines" size={15} color="outline" />
+      </Pressable>
+    </GestureDetector>
+  );
+}
