@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateTimeSchema } from '../time/isoDate';
+import { dateTimeSchema, SUPPORTED_DATE_RANGE } from '../time/isoDate';
 
 export const ASSET_FIELDS = ['cash', 'gold', 'silver', 'investments', 'receivables'] as const;
 export const AMOUNT_FIELDS = [...ASSET_FIELDS, 'debts', 'nisab'] as const;
@@ -16,10 +16,15 @@ export function mapAmountFields<Value>(
 
 const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 const decimalSchema = z.string().regex(/^(0|[1-9]\d{0,13})(\.\d{1,3})?$/);
+/** An estimate is listed with its Hijri date, and `convertToHijri` throws outside its table. */
+const createdAtSchema = dateTimeSchema.refine(
+  (createdAt) => createdAt >= '1970' && createdAt.slice(0, 10) <= SUPPORTED_DATE_RANGE.end,
+  `createdAt is outside 1970-01-01..${SUPPORTED_DATE_RANGE.end}`,
+);
 
 export const zakatEstimateSchema = z.object({
   id: z.uuid(),
-  createdAt: dateTimeSchema,
+  createdAt: createdAtSchema,
   ...mapAmountFields(() => decimalSchema),
   currency: currencySchema,
   result: decimalSchema,
