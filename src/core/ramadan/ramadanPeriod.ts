@@ -110,3 +110,8 @@ export function findSightingShift(date: IsoDate, records: RamadanRecords): numbe
     ? countDaysBetween(start, getFirstDate(year, RAMADAN_MONTH, records.hijriAdjust))
     : countDaysBetween(eidDate, getFirstDate(year, RAMADAN_MONTH + 1, records.hijriAdjust));
 }
+
+/** Returns the date that the answer on `evening` decides: the first fast, or Eid. */
+export function getBoundaryDate(period: RamadanPeriod, evening: SightingEvening): IsoDate {
+  return evening.boundary === 'START' ? period.start : period.eidDate;
+}

@@ -1,1 +1,1 @@
-export type CalendarRouteParams = Record<never, never>;
+export type CalendarRouteParams = { Calendar: undefined };

@@ -1,1 +1,1 @@
-export type RamadanRouteParams = Record<never, never>;
+export type RamadanRouteParams = { Ramadan: undefined };

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
+import { TIME_NAMES } from '../../../core/prayer/prayerNames';
+import type { LocatedSettings } from '../../../core/settings/settingsSchema';
+import {
+  FRIDAY,
+  getWeekday,
+  listDates,
+  type DateRange,
+  type IsoDate,
+} from '../../../core/time/isoDate';
+import { Footnote } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { useToday } from '../../hooks/useClockValue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+
+/** With large text, the day takes a line of its own and the six times wrap into two lines. */
+const CLASS_NAMES = {
+  regular: { day: 'w-[68px] ps-2', time: 'flex-1' },
+  compact: { day: 'w-full ps-2', time: 'w-1/3' },
+};
+
+interface TimetableProps {
+  range: DateRange;
+  settings: LocatedSettings;
+  onSelect: (date: IsoDate) => void;
+}
+
+interface TimetableRowProps extends Omit<TimetableProps, 'range'> {
+  date: IsoDate;
+  hijriDay: number;
+  isToday: boolean;
+}
+
+function TimetableRow(props: TimetableRowProps): ReactElement {
+  const { date, hijriDay, isToday, settings, onSelect } = props;
+  const { formatDate, formatTimeParts } = useFormatters();
+  const classNames = CLASS_NAMES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const times = calculatePrayerTimes(date, settings);
+  const fridayClassName = getWeekday(date) === FRIDAY ? 'bg-surface-muted' : '';
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onSelect(date)}
+      className={`min-h-11 flex-row flex-wrap items-center rounded-xl py-1 active:opacity-60 ${isToday ? 'bg-primary-container' : fridayClassName}`}
+    >
+      <View className={classNames.day}>
+        <Text variant="caption" weight="bold" color={isToday ? 'primary' : 'text'}>
+          {`${hijriDay} ${formatDate(date, 'weekdayShort')}`}
+        </Text>
+        <Text variant="small" weight="regular" color="textSecondary">
+          {formatDate(date, 'short')}
+        </Text>
+      </View>
+      {TIME_NAMES.map((timeName) => (
+        <Text
+          key={timeName}
+          variant="caption"
+          weight={isToday ? 'bold' : 'regular'}
+          color={isToday ? 'primary' : 'text'}
+          align="center"
+          className={classNames.time}
+        >
+          {`${formatTimeParts(times[timeName]).digits}${times.estimatedTimeNames.includes(timeName) ? '*' : ''}`}
+        </Text>
+      ))}
+    </Pressable>
+  );
+}
+
+/** The six times of each day in `range`, under column headings that stay in view. */
+export function Timetable({ range, settings, onSelect }: TimetableProps): ReactElement {
+  const { t, formatTimeName } = useFormatters();
+  const today = useToday();
+  const classNames = CLASS_NAMES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const dates = listDates(range);
+  const hasEstimates = dates.some(
+    (date) => calculatePrayerTimes(date, settings).estimatedTimeNames.length > 0,
+  );
+  return (
+    <View className="mx-2 flex-1 overflow-hidden rounded-t-card border border-b-0 border-border bg-surface">
+      <View className="flex-row flex-wrap border-b border-border px-1 py-2.5">
+        <Text variant="small" color="textSecondary" className={classNames.day}>
+          {t('calendar.dayColumn')}
+        </Text>
+        {TIME_NAMES.map((timeName) => (
+          <Text
+            key={timeName}
+            variant="small"
+            color="textSecondary"
+            align="center"
+            className={classNames.time}
+          >
+            {formatTimeName(timeName)}
+          </Text>
+        ))}
+      </View>
+      <ScrollView contentContainerClassName="p-1 pb-6">
+        {dates.map((date, index) => (
+          <TimetableRow
+            key={index}
+            {...{ date, settings, onSelect }}
+            hijriDay={index + 1}
+            isToday={date === today}
+          />
+        ))}
+        <View className="gap-1 px-1 pt-3">
+          {hasEstimates && <Footnote>{t('today.estimatedNote')}</Footnote>}
+          <TimezoneNote
+            timezone={settings.timezone}
+            instantMs={calculatePrayerTimes(range.start, settings).dhuhr}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Source } from '../../../core/calendar/eventDefinitions';
+import type { CalendarEvent } from '../../../core/calendar/listEvents';
+import { SUPPORTED_DATE_RANGE, type DateRange } from '../../../core/time/isoDate';
+import type { Formatters } from '../../../domain/i18n/createFormatters';
+
+/** States the year once, unless the range spans two. */
+export function formatDateRange({ t, formatDate }: Formatters, { start, end }: DateRange): string {
+  const [startYear, endYear] = [start.slice(0, 4), end.slice(0, 4)];
+  return t('calendar.dateRange', {
+    start: `${formatDate(start, 'short')}${startYear === endYear ? '' : ` ${startYear}`}`,
+    end: `${formatDate(end, 'short')} ${endYear}`,
+  });
+}
+
+export function formatEventDates(formatters: Formatters, event: CalendarEvent): string {
+  const { t, formatDate } = formatters;
+  const isSingleDate = event.start === event.end;
+  const dates = isSingleDate
+    ? `${formatDate(event.start, 'medium')} ${event.start.slice(0, 4)}`
+    : formatDateRange(formatters, event);
+  if (event.kind !== 'NIGHT') return dates;
+  return t(isSingleDate ? 'calendar.evening' : 'calendar.evenings', { dates });
+}
+
+export function formatSource({ t }: Formatters, [collection, reference]: Source): string {
+  return t(`calendar.sources.${collection}`, { reference });
+}
+
+export function formatSupportedYears({ t }: Formatters): string {
+  const { start, end } = SUPPORTED_DATE_RANGE;
+  return t('calendar.timesUnavailable', { start: start.slice(0, 4), end: end.slice(0, 4) });
+}
