@@ -8,10 +8,14 @@ import { SheetRow } from '../../components/SheetRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { AboutRow } from '../about/AboutRow';
+import { BackupRow } from '../backup/BackupRow';
 import { JournalLockRow } from '../journal/JournalLockRow';
 import { PauseRow } from '../pause/PauseRow';
+import { PrivacyRow } from '../privacy/PrivacyRow';
 import { TranslationRow } from '../quran/TranslationRow';
 import { RemindersRow } from '../reminders/RemindersRow';
+import { SupportRow } from '../support/SupportRow';
+import { WidgetsRow } from '../widgets/WidgetsRow';
 import { LanguageSheet, ThemeSheet } from './AppearanceSheets';
 import { PrayerTimeSettings } from './PrayerTimeSettings';
 
@@ -44,15 +48,19 @@ export function SettingsScreen(): ReactElement {
             renderSheet={(onClose) => <LanguageSheet onClose={onClose} />}
           />
           <TranslationRow />
+          <WidgetsRow />
         </ListCard>
       </Section>
       <Section label={t('settings.sections.data')}>
         <ListCard>
+          <BackupRow />
           <JournalLockRow />
+          <PrivacyRow />
         </ListCard>
       </Section>
       <Section label={t('settings.sections.app')}>
         <ListCard>
+          <SupportRow />
           <AboutRow />
         </ListCard>
       </Section>

@@ -1,0 +1,4 @@
+import type { PrivacyRouteParams } from '../../presentation/screens/privacy/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const PRIVACY_ROUTES: RouteTable<PrivacyRouteParams> = {};

@@ -1,0 +1,4 @@
+import type { WidgetsRouteParams } from '../../presentation/screens/widgets/routeParams';
+import type { RouteTable } from '../RouteTable';
+
+export const WIDGETS_ROUTES: RouteTable<WidgetsRouteParams> = {};

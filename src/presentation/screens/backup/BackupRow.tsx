@@ -1,0 +1,3 @@
+export function BackupRow(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type BackupRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PrivacyRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SupportRouteParams = Record<never, never>;

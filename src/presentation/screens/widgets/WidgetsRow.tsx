@@ -1,0 +1,3 @@
+export function WidgetsRow(): null {
+  return null;
+}

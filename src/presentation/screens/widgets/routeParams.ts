@@ -1,0 +1,1 @@
+export type WidgetsRouteParams = Record<never, never>;
