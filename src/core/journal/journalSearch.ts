@@ -2,6 +2,7 @@ import { normalizeSearchText } from '../text/normalizeSearchText';
 import type { IsoDate } from '../time/isoDate';
 
 const EXCERPT_WORD_COUNT = 36;
+const WORD_GROUP_SIZE = 16;
 const CONTEXT_WORD_COUNT = 5;
 const MAX_EXCERPT_WORD_LENGTH = 200;
 
@@ -40,6 +41,10 @@ function listMatchedTerms(text: string, terms: readonly string[]): string[] {
   return terms.filter((term) => normalizedText.includes(term) || text.includes(term));
 }
 
+function containsTerm(text: string, terms: readonly string[]): boolean {
+  return listMatchedTerms(text, terms).length > 0;
+}
+
 /** Every term must occur in the record's prompt or text, in any order. */
 export function matchesFilter(record: JournalRecord, { terms, endDate }: JournalFilter): boolean {
   if (endDate !== undefined && record.date > endDate) return false;
@@ -56,15 +61,26 @@ export function highlightWords(words: readonly string[], terms: readonly string[
   }
   words.forEach((word, index) => {
     if (index > 0) appendText(' ', false);
-    appendText(word, listMatchedTerms(word, terms).length > 0);
+    appendText(word, containsTerm(word, terms));
   });
   return segments;
+}
+
+/** Returns -1 if no word matches. Tests groups first, because each normalization has a fixed cost. */
+function findMatchIndex(words: readonly string[], terms: readonly string[]): number {
+  for (let index = 0; terms.length > 0 && index < words.length; index += WORD_GROUP_SIZE) {
+    const group = words.slice(index, index + WORD_GROUP_SIZE);
+    if (containsTerm(group.join(' '), terms)) {
+      return index + group.findIndex((word) => containsTerm(word, terms));
+    }
+  }
+  return -1;
 }
 
 /** Returns the start of `text`, or the passage that begins shortly before the first match. */
 export function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
   const words = splitWords(text);
-  const matchIndex = words.findIndex((word) => listMatchedTerms(word, terms).length > 0);
+  const matchIndex = findMatchIndex(words, terms);
   const startIndex = Math.max(0, matchIndex - CONTEXT_WORD_COUNT);
   const endIndex = startIndex + EXCERPT_WORD_COUNT;
   return highlightWords(

@@ -11,6 +11,8 @@ const PAGE_RECORD_COUNT = 30;
 /** The first batch is small, so that the first results paint before the rest is read. */
 const FIRST_BATCH_SIZE = 7;
 const BATCH_SIZE = 32;
+/** The delay after a batch with matches, in which they render. */
+const RENDER_DELAY_MS = 80;
 
 export type JournalCollection = RecordCollection<JournalRecord>;
 
@@ -30,10 +32,28 @@ export interface JournalScan {
   cancel(): void;
 }
 
-/** Reads partitions from the newest to the oldest, without adding them to the cache. */
-export function startJournalScan(
+export interface ScanSource {
+  repository: Repository;
+  collection: JournalCollection;
+  getPartitions(): Promise<string[]>;
+}
+
+/** Lists the partitions once for all scans. Later additions reach the list through the cache. */
+export function createScanSource(
   repository: Repository,
   collection: JournalCollection,
+): ScanSource {
+  let partitions: Promise<string[]> | undefined;
+  return {
+    repository,
+    collection,
+    getPartitions: () => (partitions ??= repository.listPartitions(collection)),
+  };
+}
+
+/** Reads partitions from the newest to the oldest, without adding them to the cache. */
+export function startJournalScan(
+  { repository, collection, getPartitions }: ScanSource,
   filter: JournalFilter,
   onResult: (result: ScanResult) => void,
 ): JournalScan {
@@ -51,7 +71,7 @@ export function startJournalScan(
 
   async function listPartitions(): Promise<string[]> {
     const { endDate } = filter;
-    const partitions = await repository.listPartitions(collection).catch(recordFailure);
+    const partitions = await getPartitions().catch(recordFailure);
     return partitions.filter((partition) => !endDate || partition <= endDate).reverse();
   }
 
@@ -78,9 +98,11 @@ export function startJournalScan(
       remainingPartitions?.length !== 0 &&
       records.length < targetRecordCount
     ) {
+      const previousCount = records.length;
       await scanBatch();
       // Yields to rendering and input between batches.
-      await new Promise<void>((resolve) => setTimeout(resolve));
+      const delayMs = records.length > previousCount ? RENDER_DELAY_MS : 0;
+      await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
     }
     isRunning = false;
   }

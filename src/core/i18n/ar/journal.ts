@@ -11,7 +11,7 @@ export const journal: Translation<typeof source> = {
   showLatest: 'عرض الأحدث',
   readFailed: 'تعذّرت قراءة بعض الأيام، لذا لا تظهر هنا.',
   searching: 'جارٍ البحث في الأيام السابقة…',
-  noResults: 'لا نتائج تطابق «{{query}}». جرّب كلمات أقل أو أقصر.',
+  noResults: 'لا نتائج تطابق «\u2068{{query}}\u2069». جرّب كلمات أقل أو أقصر.',
   nothingEarlier: 'لم يُكتب شيء في هذا التاريخ أو قبله.',
   deleted: 'حُذفت الخاطرة',
   entries: {
@@ -31,7 +31,7 @@ export const journal: Translation<typeof source> = {
     placeholder: 'اكتب ما شئت، قليلًا أو كثيرًا.',
     changeDate: 'تغيير التاريخ',
     delete: 'حذف الخاطرة',
-    intention: 'نيتك: {{text}}',
+    intention: 'نيتك: \u2068{{text}}\u2069',
     addPrompt: 'إضافة سؤال',
     changePrompt: 'تغيير السؤال',
     choosePrompt: 'اختر سؤالًا',

@@ -42,3 +42,10 @@ it('bounds the excerpt of a text without spaces', () => {
     { text: 'a'.repeat(200), isMatch: false },
   ]);
 });
+
+it('finds a match far into a text', () => {
+  expect(createExcerpt(`${'a '.repeat(100)}Fajr`, ['fajr'])).toEqual([
+    { text: '… a a a a a ', isMatch: false },
+    { text: 'Fajr', isMatch: true },
+  ]);
+});

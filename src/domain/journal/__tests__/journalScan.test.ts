@@ -2,7 +2,12 @@ import { createTestServices } from '../../../../test/createTestServices';
 import type { JournalFilter } from '../../../core/journal/journalSearch';
 import { listDates } from '../../../core/time/isoDate';
 import { journalEntryCollection } from '../../../data/collections/journal';
-import { mergeCachedPartitions, startJournalScan, type ScanResult } from '../journalScan';
+import {
+  createScanSource,
+  mergeCachedPartitions,
+  startJournalScan,
+  type ScanResult,
+} from '../journalScan';
 
 const DATES = listDates({ start: '2026-01-01', end: '2026-12-31' });
 
@@ -20,8 +25,10 @@ function startScan(filter: JournalFilter) {
       ),
   });
   const results: ScanResult[] = [];
-  const scan = startJournalScan(repository, journalEntryCollection, filter, (result) =>
-    results.push(result),
+  const scan = startJournalScan(
+    createScanSource(repository, journalEntryCollection),
+    filter,
+    (result) => results.push(result),
   );
   async function getLastResult() {
     await jest.runAllTimersAsync();

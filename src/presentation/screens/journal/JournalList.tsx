@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { parseSearchTerms, type JournalRecord } from '../../../core/journal/journalSearch';
 import { journalEntryCollection } from '../../../data/collections/journal';
 import { intentionCollection } from '../../../data/collections/today';
-import type { JournalCollection } from '../../../domain/journal/journalScan';
+import type { JournalCollection, ScanResult } from '../../../domain/journal/journalScan';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -46,16 +46,23 @@ export function JournalList({
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
-  function renderFooter(): ReactNode {
-    if (!result) return <LoadingState />;
-    if (result.cursor !== undefined) {
+  const { terms } = result?.filter ?? filter;
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => (
+      <JournalRow {...item} terms={terms} isEntry={tab === 'entries'} />
+    ),
+    [tab, terms],
+  );
+
+  function renderFooter({ cursor, hasFailedRead }: ScanResult): ReactNode {
+    if (cursor !== undefined) {
       return (
         <Text variant="caption" color="textSecondary" align="center" className="py-6">
           {t('journal.searching')}
         </Text>
       );
     }
-    const isEmpty = items.length === 0 && !result.hasFailedRead;
+    const isEmpty = items.length === 0 && !hasFailedRead;
     return isEmpty && <JournalEmptyState {...journalQuery} />;
   }
 
@@ -64,13 +71,7 @@ export function JournalList({
       ref={list}
       data={items}
       keyExtractor={({ record }) => `${record.date}/${record.id}`}
-      renderItem={({ item }) => (
-        <JournalRow
-          {...item}
-          terms={(result?.filter ?? filter).terms}
-          isEntry={tab === 'entries'}
-        />
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={
         <View className="gap-3 px-4">
           {children}
@@ -82,7 +83,9 @@ export function JournalList({
           )}
         </View>
       }
-      ListFooterComponent={<View className="pb-6">{renderFooter()}</View>}
+      ListFooterComponent={
+        <View className="pb-6">{result ? renderFooter(result) : <LoadingState />}</View>
+      }
       drawDistance={120}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

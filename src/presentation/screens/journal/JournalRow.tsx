@@ -10,8 +10,10 @@ import {
   type TextSegment,
 } from '../../../core/journal/journalSearch';
 import { getDateParts } from '../../../core/time/isoDate';
+import { journalEntryCollection } from '../../../data/collections/journal';
 import { Text, type TextProps } from '../../components/Text';
 import { useFormatters, useLanguage } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../theme/typography';
 
@@ -59,6 +61,14 @@ export const JournalRow = memo(function JournalRow({
 }: JournalRowProps): ReactElement {
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const { repository } = useServices();
+
+  async function openEntry(): Promise<void> {
+    // With its partition loaded, the editor renders without a loading screen before it.
+    await Promise.allSettled([repository.load(journalEntryCollection, date)]);
+    navigation.navigate('JournalEntry', { date, entryId: id });
+  }
+
   const content = (
     <>
       <View className="min-w-12 items-center self-start rounded-[14px] bg-surface-muted px-1.5 py-1.5">
@@ -96,7 +106,7 @@ export const JournalRow = memo(function JournalRow({
       {isEntry ? (
         <Pressable
           role="button"
-          onPress={() => navigation.navigate('JournalEntry', { date, entryId: id })}
+          onPress={openEntry}
           className={`${CARD_CLASS_NAME} active:bg-surface-muted`}
         >
           {content}

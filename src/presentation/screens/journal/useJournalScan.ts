@@ -4,6 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import type { JournalFilter, JournalRecord } from '../../../core/journal/journalSearch';
 import { getCacheKey } from '../../../data/storage/storageKeys';
 import {
+  createScanSource,
   mergeCachedPartitions,
   startJournalScan,
   type JournalCollection,
@@ -41,13 +42,14 @@ export function useJournalScan(
   const { repository } = useServices();
   const scan = useRef<JournalScan>(undefined);
   const [scanResult, setScanResult] = useState<ScanResult>();
-  const [retryCount, setRetryCount] = useState(0);
+  const [source, setSource] = useState(() => createScanSource(repository, collection));
+  if (source.collection !== collection) setSource(createScanSource(repository, collection));
   const cachedPartitions = useCachedPartitions(collection);
 
   useEffect(() => {
-    scan.current = startJournalScan(repository, collection, filter, setScanResult);
+    scan.current = startJournalScan(source, filter, setScanResult);
     return scan.current.cancel;
-  }, [repository, collection, filter, retryCount]);
+  }, [source, filter]);
 
   const result = useMemo(
     () =>
@@ -59,6 +61,6 @@ export function useJournalScan(
   return {
     result,
     loadMore: () => scan.current?.loadMore(),
-    retry: () => setRetryCount(retryCount + 1),
+    retry: () => setSource(createScanSource(repository, collection)),
   };
 }
