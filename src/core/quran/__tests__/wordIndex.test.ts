@@ -15,7 +15,9 @@ it('does not match the middle of a Latin word', () => {
 });
 
 it('highlights matching words and keeps the text unchanged', () => {
-  expect(splitHighlights('Light upon light, a delight.', 'LIGHT').filter(({ text }) => text)).toEqual([
+  expect(
+    splitHighlights('Light upon light, a delight.', 'LIGHT').filter(({ text }) => text),
+  ).toEqual([
     { text: 'Light', isHighlighted: true },
     { text: ' upon ', isHighlighted: false },
     { text: 'light', isHighlighted: true },

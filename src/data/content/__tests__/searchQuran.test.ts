@@ -43,13 +43,19 @@ it.each(['', ' ', 'a', '.*', '((', '2:300', '🙂', 'xyzzy'])('finds nothing for
   expect(findReferences(query)).toEqual([]);
 });
 
-it.each(['en-pickthall', 'en-itani', 'en-yusufali'])('finds every ayah with a word in %s', (translationId) => {
-  const texts = Array.from({ length: 114 }, (_, index) => loadSurah(index + 1, translationId).ayahs).flat();
-  const expectedReferences = listReferences()
-    .filter((_, index) => /\bmercy/i.test(texts[index]?.translation ?? ''))
-    .map(formatReference);
-  expect(findReferences('Mercy', translationId).sort()).toEqual(expectedReferences.sort());
-});
+it.each(['en-pickthall', 'en-itani', 'en-yusufali'])(
+  'finds every ayah with a word in %s',
+  (translationId) => {
+    const texts = Array.from(
+      { length: 114 },
+      (_, index) => loadSurah(index + 1, translationId).ayahs,
+    ).flat();
+    const expectedReferences = listReferences()
+      .filter((_, index) => /\bmercy/i.test(texts[index]?.translation ?? ''))
+      .map(formatReference);
+    expect(findReferences('Mercy', translationId).sort()).toEqual(expectedReferences.sort());
+  },
+);
 
 it('finds an ayah by its whole translation', () => {
   const query = loadSurah(2, 'en-pickthall').ayahs[281]?.translation ?? '';

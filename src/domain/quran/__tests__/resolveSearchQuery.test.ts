@@ -34,9 +34,12 @@ it('finds every surah by both of its displayed names', () => {
   }
 });
 
-it.each(['baqara 255', 'البقرة ٢٥٥', 'Ayatul Kursi', 'ayat al-kursi', 'آية الكرسي'])('resolves "%s" to 2:255', (query) => {
-  expect(resolveSearchQuery(query, 'none').ayahs).toEqual([{ surah: 2, ayah: 255 }]);
-});
+it.each(['baqara 255', 'البقرة ٢٥٥', 'Ayatul Kursi', 'ayat al-kursi', 'آية الكرسي'])(
+  'resolves "%s" to 2:255',
+  (query) => {
+    expect(resolveSearchQuery(query, 'none').ayahs).toEqual([{ surah: 2, ayah: 255 }]);
+  },
+);
 
 it.each([
   ['2:300', [2]],

@@ -30,6 +30,7 @@ export function AyahList({ surah, targetAyah, onOpenSurah }: AyahListProps): Rea
   const { lastSurah, lastAyah } = useDocument(quranProgressDocument);
   const { ayahs } = useMemo(() => loadSurah(surah, translationId), [surah, translationId]);
   const { listKey, listProps } = useAnchoredList(
+    ayahs,
     (targetAyah ?? 1) - 1,
     `${translationId}/${textScalePercent}`,
   );
@@ -37,7 +38,6 @@ export function AyahList({ surah, targetAyah, onOpenSurah }: AyahListProps): Rea
     <FlashList
       key={listKey}
       {...listProps}
-      data={ayahs}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
         <AyahRow

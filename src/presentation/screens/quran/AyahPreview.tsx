@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { AyahReference } from '../../../core/quran/ayahReference';
+import { createExcerpt } from '../../../core/quran/createExcerpt';
 import { hasArabicScript } from '../../../core/quran/splitSearchWords';
 import { loadSurah } from '../../../data/content/loadSurah';
 import { formatPosition } from '../../../domain/quran/formatSurahName';
@@ -10,10 +11,11 @@ import { Badge } from '../../components/Badge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { TEXT_VARIANTS } from '../../theme/typography';
+import { LanguageView } from './LanguageView';
 import { TranslationText } from './TranslationText';
 import { useOpenReader } from './useOpenReader';
 
-const EXCERPT_LINE_COUNT = 2;
+const EXCERPT_WORD_COUNTS = { arabic: 14, translation: 20 };
 
 interface AyahPreviewProps extends AyahReference {
   /** The words that found this ayah. Without it, only the beginning of the ayah is shown. */
@@ -28,7 +30,6 @@ export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElem
   const { ayahs } = useMemo(() => loadSurah(surah, translationId), [surah, translationId]);
   const { arabic = '', translation = '' } = ayahs[ayah - 1] ?? {};
   const isExcerpt = query === undefined;
-  const numberOfLines = isExcerpt ? EXCERPT_LINE_COUNT : undefined;
   return (
     <Pressable
       role="button"
@@ -37,12 +38,19 @@ export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElem
     >
       <Badge label={formatPosition({ surah, ayah }, language)} />
       {(isExcerpt || hasArabicScript(query)) && (
-        <ArabicText fontSize={TEXT_VARIANTS.headline.fontSize} numberOfLines={numberOfLines}>
-          {arabic}
-        </ArabicText>
+        <LanguageView language="ar">
+          <ArabicText fontSize={TEXT_VARIANTS.headline.fontSize}>
+            {isExcerpt ? createExcerpt(arabic, EXCERPT_WORD_COUNTS.arabic) : arabic}
+          </ArabicText>
+        </LanguageView>
       )}
       {translation !== '' && (
-        <TranslationText text={translation} query={query} numberOfLines={numberOfLines} />
+        <TranslationText
+          text={
+            isExcerpt ? createExcerpt(translation, EXCERPT_WORD_COUNTS.translation) : translation
+          }
+          query={query}
+        />
       )}
     </Pressable>
   );

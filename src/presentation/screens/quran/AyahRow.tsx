@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { QURAN_FONT } from '../../theme/typography';
 import { AyahActions } from './AyahActions';
+import { LanguageView } from './LanguageView';
 import { TranslationText } from './TranslationText';
 
 interface AyahRowProps extends AyahReference, AyahText {
@@ -41,7 +42,7 @@ export const AyahRow = memo(function AyahRow({
   const pillClassName = isMarked ? 'bg-surface' : 'bg-surface-muted';
   return (
     <View className={`px-4 ${isMarked ? 'bg-primary-container' : 'bg-surface'}`}>
-      <View className="gap-1 border-b border-border pb-4 pt-1">
+      <View className="gap-2 border-b border-border pb-4 pt-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <View className={`rounded-full px-3 py-1 ${isTarget ? 'bg-primary' : pillClassName}`}>
             <Text
@@ -61,7 +62,9 @@ export const AyahRow = memo(function AyahRow({
           )}
           <AyahActions reference={reference} isMarked={isMarked} />
         </View>
-        <ArabicText fontSize={Math.round(QURAN_FONT.size * textScale)}>{arabic}</ArabicText>
+        <LanguageView language="ar">
+          <ArabicText fontSize={Math.round(QURAN_FONT.size * textScale)}>{arabic}</ArabicText>
+        </LanguageView>
         {translation !== '' && <TranslationText text={translation} scale={textScale} />}
       </View>
     </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { splitHighlights } from '../../../core/quran/splitHighlights';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../hooks/useSettings';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
+import { LanguageView } from './LanguageView';
 
 const SCRIPT_STYLES = {
   en: { direction: 'ltr', fonts: FONT_FAMILIES.en, sizeFactor: 1, lineHeightFactor: 1.55 },
@@ -16,26 +16,19 @@ interface TranslationTextProps {
   scale?: number;
   /** A search query whose words are emphasised. */
   query?: string;
-  numberOfLines?: number;
 }
 
 /** Text of the chosen translation, in that language's direction whatever the interface's is. */
-export function TranslationText({
-  text,
-  scale = 1,
-  query,
-  numberOfLines,
-}: TranslationTextProps): ReactElement {
+export function TranslationText({ text, scale = 1, query }: TranslationTextProps): ReactElement {
   const language = useSettings().translationId.startsWith('ur-') ? 'ur' : 'en';
   const { direction, fonts, sizeFactor, lineHeightFactor } = SCRIPT_STYLES[language];
   const fontSize = Math.round(TEXT_VARIANTS.rowTitle.fontSize * sizeFactor * scale);
   const style = { fontSize, lineHeight: Math.round(fontSize * lineHeightFactor) };
   return (
-    <View style={{ direction }}>
+    <LanguageView language={language}>
       <Text
         color="textSecondary"
         accessibilityLanguage={language}
-        numberOfLines={numberOfLines}
         style={[style, { fontFamily: fonts.regular, writingDirection: direction }]}
       >
         {query === undefined
@@ -54,6 +47,6 @@ export function TranslationText({
               ),
             )}
       </Text>
-    </View>
+    </LanguageView>
   );
 }

@@ -1,40 +1,95 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
-
-import type { AyahText } from '../../../data/content/loadSurah';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 
 /** Keeps the last pixels of the row above from counting as the first visible row. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 100 };
+const MAX_ALIGNMENT_ATTEMPT_COUNT = 4;
+const HIDDEN_STYLE = { opacity: 0 };
 
-interface AnchoredList {
+interface AnchoredList<Item> {
   listKey: string;
-  listProps: Partial<FlashListProps<AyahText>> & { ref: RefObject<FlashListRef<AyahText> | null> };
+  listProps: Omit<FlashListProps<Item>, 'renderItem'> & {
+    ref: RefObject<FlashListRef<Item> | null>;
+  };
+}
+
+function getRowOffset<Item>(list: FlashListRef<Item>, index: number): number {
+  return (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset();
+}
+
+/**
+ * FlashList estimates the heights above a row, and does not compensate for their measurement
+ * during a programmatic scroll. The scroll is repeated until the row's offset stops changing.
+ */
+async function alignRow<Item>(
+  list: FlashListRef<Item>,
+  index: number,
+  isCancelled: () => boolean,
+): Promise<void> {
+  for (let attemptCount = 0; attemptCount < MAX_ALIGNMENT_ATTEMPT_COUNT; attemptCount += 1) {
+    const previousOffset = getRowOffset(list, index);
+    await list.scrollToIndex({ index, animated: false });
+    if (isCancelled() || getRowOffset(list, index) === previousOffset) return;
+  }
 }
 
 /**
  * Starts a list with the row at `initialIndex` at its top. A change of `layoutKey` invalidates
  * every measured height, so the list is mounted again at the row that was first visible.
  */
-export function useAnchoredList(initialIndex: number, layoutKey: string): AnchoredList {
-  const ref = useRef<FlashListRef<AyahText>>(null);
+export function useAnchoredList<Item>(
+  items: Item[],
+  initialIndex: number,
+  layoutKey: string,
+): AnchoredList<Item> {
+  const ref = useRef<FlashListRef<Item>>(null);
+  const isAligning = useRef(false);
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
-  const [anchor, setAnchor] = useState({ layoutKey, index: initialIndex });
-  if (anchor.layoutKey !== layoutKey) setAnchor({ layoutKey, index: visibleIndex });
+  const [anchor, setAnchor] = useState({ layoutKey, index: initialIndex, isLoaded: false });
+  if (anchor.layoutKey !== layoutKey)
+    setAnchor({ layoutKey, index: visibleIndex, isLoaded: false });
+  const { index, isLoaded } = anchor;
 
-  // Row 0 is shown with the list's header above it.
-  const index = anchor.index > 0 ? anchor.index : undefined;
+  // For `initialScrollIndex`, FlashList 2.3 recomputes the offsets up to that row only. Later rows
+  // keep smaller offsets, and it renders the wrong ones. They are appended after the first layout.
+  const isPartial = index > 0 && !isLoaded;
+  const data = useMemo(
+    () => (isPartial ? items.slice(0, index + 1) : items),
+    [items, index, isPartial],
+  );
+
+  useEffect(() => {
+    // Row 0 needs no scroll: it is shown with the list's header above it.
+    if (!ref.current || !isLoaded || index === 0) return;
+    let isCurrent = true;
+    isAligning.current = true;
+    void alignRow(ref.current, index, () => !isCurrent || !isAligning.current).then(() => {
+      if (isCurrent) isAligning.current = false;
+    });
+    return () => {
+      isCurrent = false;
+      isAligning.current = false;
+    };
+  }, [index, isLoaded]);
+
   return {
     listKey: anchor.layoutKey,
     listProps: {
       ref,
-      initialScrollIndex: index,
-      // `initialScrollIndex` uses estimated heights for the rows above, which then get measured.
-      onLoad() {
-        if (index !== undefined) void ref.current?.scrollToIndex({ index, animated: false });
+      data,
+      style: isPartial ? HIDDEN_STYLE : undefined,
+      initialScrollIndex: index === 0 ? undefined : index,
+      onLoad: () => setAnchor((current) => ({ ...current, isLoaded: true })),
+      onCommitLayoutEffect() {
+        if (!ref.current || !isAligning.current) return;
+        ref.current.scrollToOffset({ offset: getRowOffset(ref.current, index), animated: false });
       },
+      onScrollBeginDrag: () => (isAligning.current = false),
       viewabilityConfig: VIEWABILITY_CONFIG,
-      onViewableItemsChanged: ({ viewableItems: [firstItem] }) =>
-        setVisibleIndex((previousIndex) => firstItem?.index ?? previousIndex),
+      onViewableItemsChanged({ viewableItems: [firstItem] }) {
+        if (isPartial || isAligning.current) return;
+        setVisibleIndex((previousIndex) => firstItem?.index ?? previousIndex);
+      },
     },
   };
 }

@@ -8,7 +8,13 @@ function renderBookmark(path = 'bookmarks') {
     path,
     seed: ({ addRecords, createId }) =>
       addRecords(bookmarkCollection, [
-        { id: createId(), surah: 112, ayah: 1, note: 'Memorise', createdAt: '2027-01-10T12:00:00.000Z' },
+        {
+          id: createId(),
+          surah: 112,
+          ayah: 1,
+          note: 'Memorise',
+          createdAt: '2027-01-10T12:00:00.000Z',
+        },
       ]),
   });
 }

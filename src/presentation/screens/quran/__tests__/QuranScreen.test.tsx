@@ -55,5 +55,7 @@ it('changes the translation from Settings', async () => {
   await press('Quran translation, Marmaduke Pickthall');
   await press(/^Abdullah Yusuf Ali/, 'radio');
   await press('Close');
-  expect(screen.getByRole('button', { name: 'Quran translation, Abdullah Yusuf Ali' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Quran translation, Abdullah Yusuf Ali' }),
+  ).toBeOnTheScreen();
 });

@@ -28,7 +28,11 @@ it('restores the previous progress on undo', async () => {
   await press('Mark read to here, 18:2');
   await press('Mark read to here, 18:4');
   await press('Undo');
-  expect(await services.repository.load(quranProgressDocument)).toMatchObject({ lastSurah: 18, lastAyah: 2, ayahsRead: 2 });
+  expect(await services.repository.load(quranProgressDocument)).toMatchObject({
+    lastSurah: 18,
+    lastAyah: 2,
+    ayahsRead: 2,
+  });
 });
 
 it('leaves the saved position when browsing to the next surah', async () => {
