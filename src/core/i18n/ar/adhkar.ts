@@ -14,6 +14,7 @@ export const adhkar: Translation<typeof source> = {
   repeat_few: '{{count}} مرات',
   repeat_many: '{{count}} مرة',
   repeat_other: '{{count}} مرة',
+  remaining: 'بقي {{remainingCount}}',
   tally: '{{value}} من {{repeat}}',
   takeBack: 'التراجع عن مرة من الذكر {{position}}',
   finished: { MORNING: 'تمّت أذكار الصباح.', EVENING: 'تمّت أذكار المساء.' },

@@ -7,6 +7,7 @@ export const adhkar = {
   hint: 'Tap anywhere on a card to count.',
   repeat_one: 'Once',
   repeat_other: '{{count}} times',
+  remaining: '{{remainingCount}} more',
   tally: '{{value}} of {{repeat}}',
   takeBack: 'Take back one count of dhikr {{position}}',
   finished: {

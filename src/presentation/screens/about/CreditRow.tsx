@@ -11,7 +11,7 @@ export function CreditRow({ id, name, licence, url }: Credit): ReactElement {
   const { t } = useFormatters();
   const showSnackbar = useShowSnackbar();
   const licenceText = licence === PUBLIC_DOMAIN ? t('about.publicDomain') : licence;
-  const subtitle = [t(`about.credits.${id}`), licenceText].filter(Boolean).join('\n');
+  const subtitle = [t(`about.credits.${id}`), licenceText].filter(Boolean).join(' · ');
   if (!url) return <ListRow title={name} subtitle={subtitle} />;
   return (
     <ListRow

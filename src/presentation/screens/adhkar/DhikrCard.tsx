@@ -23,13 +23,13 @@ function Tally({ count, repeat }: { count: number; repeat: number }): ReactEleme
   const isFinished = count >= repeat;
   return (
     <View
-      className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 overflow-hidden rounded-full ${isFinished ? 'bg-primary' : 'bg-surface-muted'}`}
+      className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 overflow-hidden rounded-full border ${isFinished ? 'border-primary bg-primary' : 'border-outline bg-surface'}`}
     >
       {isFinished ? (
         <Icon source="check" size={14} color="onPrimary" />
       ) : (
         <View
-          className="absolute bottom-0 start-0 h-1 bg-primary"
+          className="absolute bottom-0 start-0 top-0 bg-primary-container"
           style={{ width: `${(count / repeat) * 100}%` }}
         />
       )}
@@ -49,10 +49,11 @@ export const DhikrCard = memo(function DhikrCard({
 }: DhikrCardProps): ReactElement {
   const { t } = useFormatters();
   const position = index + 1;
+  const remainingCount = dhikr.repeat - count;
 
   function countDhikr(): void {
     onChangeCount(dhikr, 1);
-    if (count + 1 === dhikr.repeat) onFinish(index);
+    if (remainingCount === 1) onFinish(index);
   }
 
   return (
@@ -61,14 +62,22 @@ export const DhikrCard = memo(function DhikrCard({
         role="button"
         testID={`dhikr-${dhikr.id}`}
         onPress={countDhikr}
-        className={`gap-2 rounded-card border bg-surface p-4 active:bg-primary-container ${count >= dhikr.repeat ? 'border-primary' : 'border-border'}`}
+        className={`gap-2 rounded-card border bg-surface p-4 active:bg-primary-container ${remainingCount === 0 ? 'border-primary' : 'border-border'}`}
       >
         <View className="flex-row items-center gap-2">
           <Badge label={String(position)} tone="neutral" />
           <Text weight="semibold" className="flex-1">
             {findDhikrName(t, dhikr.id)}
           </Text>
-          <Badge label={t('adhkar.repeat', { count: dhikr.repeat })} />
+          {/* The tally of a long dhikr is below the screen's edge, so the badge counts down too. */}
+          <Badge
+            icon={remainingCount === 0 ? 'check' : undefined}
+            label={
+              count > 0 && remainingCount > 0
+                ? t('adhkar.remaining', { remainingCount })
+                : t('adhkar.repeat', { count: dhikr.repeat })
+            }
+          />
         </View>
         <DhikrText dhikr={dhikr} />
         <Text variant="caption" color="textSecondary">

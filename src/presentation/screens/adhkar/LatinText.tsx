@@ -9,7 +9,7 @@ export function LatinText(props: TextProps): ReactElement {
   return (
     <LanguageContext value="en">
       <View style={{ direction: 'ltr' }}>
-        <Text accessibilityLanguage="en" {...props} />
+        <Text accessibilityLanguage="en" style={{ textAlign: 'auto' }} {...props} />
       </View>
     </LanguageContext>
   );

@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import type { SvgIconProps } from '../../components/Icon';
 
 /** One hand with its palm up and its thumb outward. The other hand is its mirror image. */
 const PALM =
-  'M4.35 11.6H11.2V16.2Q11.2 17.9 10.4 19V21.2Q10.4 22 9.6 22H5.9Q5.1 22 5.1 21.2V19.6Q3.1 18.2 2.3 16L4.35 14.6Z';
-const FINGERS = 'M5.05 12V4.6M6.87 12V3.1M8.68 12V4M10.5 12V6.4';
-const THUMB = 'M3.3 15.9L1.5 10.9';
+  'M4.3 10.4H11.4V15.6C11.4 17.3 11 18.4 10.4 19.3V20.9Q10.4 21.8 9.5 21.8H6.4Q5.5 21.8 5.5 20.9V19.7C3.8 18.7 2.6 17.2 2 15.4L.8 11.9A1 1 0 0 1 2.7 11.2L3.7 13.7Q4.3 14.7 4.3 13.5Z';
+const FINGERS = 'M5.05 11V4.9M6.92 11V3.4M8.78 11V4.3M10.65 11V6.6';
 const MIRROR_TRANSFORM = 'matrix(-1 0 0 1 24 0)';
 
 function Hand({ color, transform }: { color: string; transform?: string }): ReactElement {
-  const strokeProps = { transform, fill: 'none', stroke: color, strokeLinecap: 'round' } as const;
   return (
-    <>
-      <Path d={PALM} fill={color} transform={transform} />
-      <Path d={FINGERS} strokeWidth={1.4} {...strokeProps} />
-      <Path d={THUMB} strokeWidth={1.9} {...strokeProps} />
-    </>
+    <G transform={transform}>
+      <Path d={PALM} fill={color} />
+      <Path d={FINGERS} fill="none" stroke={color} strokeWidth={1.5} strokeLinecap="round" />
+    </G>
   );
 }
 

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+import { listAdhkar } from '../src/data/content/adhkar/listAdhkar';
+import { expect, openApp, restartApp, test } from './support/fixtures';
+
+/** The header ends at about 135. */
+const MAX_CARD_TOP = 160;
+
+async function expectCardAtTop(page: Page, dhikrId: string) {
+  await expect(async () => {
+    const box = await page.getByTestId(`dhikr-${dhikrId}`).boundingBox();
+    expect(box?.y).toBeGreaterThan(120);
+    expect(box?.y).toBeLessThan(MAX_CARD_TOP);
+  }).toPass({ timeout: 15_000 });
+}
+
+test('finishing each dhikr brings the next to the top, with one light pulse', async ({ page }) => {
+  const adhkar = listAdhkar('EVENING').slice(0, 10);
+  await openApp(page, 'adhkar', { now: '2027-01-11T15:30:00Z' });
+  await page.getByTestId('dhikr-openingPraise').waitFor();
+  for (const [index, { id, repeat }] of adhkar.entries()) {
+    if (index > 0) await expectCardAtTop(page, id);
+    await page.waitForTimeout(300);
+    for (let count = 0; count < repeat; count += 1) await page.touchscreen.tap(195, 260);
+  }
+  await expect(page.getByText('10 of 24 said')).toBeVisible();
+  expect(await page.evaluate(() => previewServices.hapticFeedback.pulses)).toEqual(
+    adhkar.map(() => 'light'),
+  );
+});
+
+test('reopens at the first unfinished dhikr, with its count', async ({ page }) => {
+  await openApp(page, 'adhkar', { sample: 'week', adhkarFinished: '15' });
+  await page.getByTestId('dhikr-contentment').tap();
+  await restartApp(page, 'adhkar');
+  await expectCardAtTop(page, 'contentment');
+  await expect(page.getByTestId('dhikr-contentment')).toContainText('1 of 3');
+});
