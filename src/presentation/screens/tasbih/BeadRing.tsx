@@ -61,6 +61,7 @@ export function BeadRing({ count, target }: { count: number; target: number }): 
       </View>
       <Text
         isTabular
+        aria-live="polite"
         variant={count > MAX_NUMERAL_COUNT ? 'display' : 'numeral'}
         maxFontSizeMultiplier={1}
       >

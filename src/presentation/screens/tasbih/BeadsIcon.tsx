@@ -6,8 +6,7 @@ import { createBeadPath } from './beadPaths';
 
 const RING = { centerX: 12, centerY: 8.9, ringRadius: 7, beadCount: 12 };
 const BEAD_RADIUS = 1.55;
-const TASSEL =
-  'M11.5 17h1v1.3q1.7 1.7 2.3 4.9l-1.3.3l-.7-2.4l-.1 2.6h-1.4l-.1-2.6l-.7 2.4l-1.3-.3q.6-3.2 2.3-4.9z';
+const TASSEL = 'M11.5 17h1v1.4q1.6 1.6 2 4.9q-2.5.8-5 0q.4-3.3 2-4.9z';
 const BEADS = Array.from({ length: RING.beadCount }, (_, index) =>
   createBeadPath(RING, index, BEAD_RADIUS),
 ).join('');
