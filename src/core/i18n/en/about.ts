@@ -28,7 +28,7 @@ export const about = {
     cldr: 'Country names',
     timezones: 'Time zone rules',
     timezoneLookup: 'Time zones of coordinates',
-    timezoneBoundaries: 'Time zone boundaries, through timezone-boundary-builder',
+    timezoneBoundaries: 'Time zone boundaries',
     adhan: 'Prayer time astronomy',
     hijri: 'Umm al-Qura calendar',
     magneticModel: 'World Magnetic Model 2025, for the compass',
