@@ -49,7 +49,7 @@ const habitStates: ScreenState[] = [
       await getControl(page, t('common.actions.delete')).click();
     },
   },
-  { name: 'reflection', path: 'reflection', height: 1500 },
+  { name: 'reflection', path: 'reflection', height: 1650 },
   { name: 'reflection-empty', path: 'reflection', parameters: { sample: 'empty' } },
   {
     name: 'reflection-editor',

@@ -35,8 +35,8 @@ export const habits: Translation<typeof source> = {
     weekdays: 'الأيام',
     archive: 'أرشفة',
     restore: 'استعادة',
-    archived: 'أُرشفت «{{name}}» وبقي سجلّها محفوظًا.',
-    restored: 'عادت «{{name}}» إلى قائمتك.',
+    archived: 'أُرشفت «\u2068{{name}}\u2069» وبقي سجلّها محفوظًا.',
+    restored: 'عادت «\u2068{{name}}\u2069» إلى قائمتك.',
   },
   icons: {
     PLANT: 'نبتة',
@@ -53,9 +53,9 @@ export const habits: Translation<typeof source> = {
     WRITING: 'قلم',
   },
   deletion: {
-    title: 'حذف «{{name}}»؟',
+    title: 'حذف «\u2068{{name}}\u2069»؟',
     message: 'ستُحذف كل تسجيلاتها أيضًا، ولا يمكن التراجع. أما الأرشفة فتحفظها.',
-    done: 'حُذفت «{{name}}».',
+    done: 'حُذفت «\u2068{{name}}\u2069».',
   },
   count: { field: 'العدد', hint: 'الهدف {{target}}، ولا بأس بالزيادة.' },
   week: {

@@ -21,6 +21,31 @@ import { StorageNotices } from './StorageNotices';
 import { useHabitRecords } from './useHabitRecords';
 import { WeekSummary } from './WeekSummary';
 
+interface DayContentProps {
+  date: IsoDate;
+  isEmpty: boolean;
+  onEdit: (draft: Habit | HabitFields) => void;
+}
+
+/** Reads the entries itself, so that a check-in does not render the header and week selector. */
+function DayContent({ date, isEmpty, onEdit }: DayContentProps): ReactElement {
+  const today = useToday();
+  const week = getWeekRange(date, useLocalePreferences().firstWeekday);
+  const records = useHabitRecords(week);
+  if (!records) return <LoadingState />;
+  return (
+    <>
+      {isEmpty ? (
+        <HabitTemplates onSelect={onEdit} />
+      ) : (
+        <DayHabits records={records} date={date} onEdit={onEdit} />
+      )}
+      {week.start <= today && <WeekSummary records={records} week={week} />}
+      <ArchivedHabits habits={records.habits} onEdit={onEdit} />
+    </>
+  );
+}
+
 export function HabitsScreen(): ReactElement {
   const { t } = useFormatters();
   const today = useToday();
@@ -29,8 +54,6 @@ export function HabitsScreen(): ReactElement {
   const [draft, setDraft] = useState<Habit | HabitFields>();
   const isEmpty = useRecords(habitCollection)?.every(({ archived }) => archived) ?? false;
   const date = isEmpty ? today : (selectedDate ?? today);
-  const week = getWeekRange(date, useLocalePreferences().firstWeekday);
-  const records = useHabitRecords(week);
 
   const actions = (
     <>
@@ -53,19 +76,7 @@ export function HabitsScreen(): ReactElement {
       )}
       <StorageNotices />
       <HabitPauseNotice date={date} />
-      {records ? (
-        <>
-          {isEmpty ? (
-            <HabitTemplates onSelect={setDraft} />
-          ) : (
-            <DayHabits records={records} date={date} onEdit={setDraft} />
-          )}
-          {week.start <= today && <WeekSummary records={records} week={week} />}
-          <ArchivedHabits habits={records.habits} onEdit={setDraft} />
-        </>
-      ) : (
-        <LoadingState />
-      )}
+      <DayContent date={date} isEmpty={isEmpty} onEdit={setDraft} />
       {draft && <HabitSheet draft={draft} onClose={() => setDraft(undefined)} />}
     </Screen>
   );
