@@ -94,8 +94,8 @@ export const planner = {
     seriesDeleted: 'Recurring task deleted.',
   },
   carryOver: {
-    offer_one: '{{count}} task from yesterday is still open.',
-    offer_other: '{{count}} tasks from yesterday are still open.',
+    offer_one: 'Yesterday has {{count}} open task.',
+    offer_other: 'Yesterday has {{count}} open tasks.',
     accept: 'Bring to today',
     done: 'Brought to today.',
   },
@@ -106,7 +106,7 @@ export const planner = {
     suggestions: 'Starting points',
     from: 'From {{date}}',
     until: 'Until {{date}}',
-    note: 'Changes here apply from today. Earlier days stay as they are.',
+    note: 'Changes apply from today. Past days stay the same.',
     templates: {
       quran: 'Read Quran',
       kahf: 'Surah al-Kahf',

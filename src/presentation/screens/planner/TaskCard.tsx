@@ -59,7 +59,7 @@ function UnmemoizedTaskCard({ item, Handle }: TaskCardProps): ReactElement {
         <Text variant="rowTitle" color={task.done ? 'textSecondary' : 'text'}>
           {task.title}
         </Text>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row items-baseline gap-1.5">
           <Icon source={icon} size={11} color={color} />
           <Text variant="caption" color="textSecondary" className="shrink">
             {summary}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PlannedInterval } from '../../../core/planner/buildPlannerDay';
@@ -20,6 +20,9 @@ import { TaskCard } from './TaskCard';
 import { getTimelinePhase, TimelineRow } from './TimelineRow';
 import { usePlannerDay } from './usePlannerDay';
 
+/** Cards per interval in the first paint. The rest are below the fold and render afterwards. */
+const INITIAL_CARD_COUNT = 2;
+
 interface TimelineProps {
   intervals: PlannedInterval[];
   currentStartMs: number;
@@ -29,6 +32,10 @@ function Timeline({ intervals, currentStartMs }: TimelineProps): ReactElement {
   const formatters = useFormatters();
   const { t, formatTimeName } = formatters;
   const [isEarlierVisible, setIsEarlierVisible] = useState(false);
+  const isPartial = useDeferredValue(
+    false,
+    intervals.some(({ tasks }) => tasks.length > INITIAL_CARD_COUNT),
+  );
   const earlierTaskCount = intervals
     .filter(({ startMs }) => startMs < currentStartMs)
     .flatMap(({ tasks }) => tasks).length;
@@ -66,9 +73,11 @@ function Timeline({ intervals, currentStartMs }: TimelineProps): ReactElement {
               title={formatTimeName(timeName, plannerDate)}
               isCurrent={phase === 'current'}
             />
-            {listTaskItems(tasks, plannerDate).map((item) => (
-              <TaskCard key={item.task.id} item={item} />
-            ))}
+            {listTaskItems(tasks, plannerDate)
+              .slice(0, isPartial ? INITIAL_CARD_COUNT : undefined)
+              .map((item) => (
+                <TaskCard key={item.task.id} item={item} />
+              ))}
           </TimelineRow>
         );
       })}

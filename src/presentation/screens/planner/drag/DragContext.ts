@@ -11,6 +11,8 @@ export interface DragController {
   startPointerY: SharedValue<number>;
   /** How far the pointer has moved on the screen. */
   offsetY: SharedValue<number>;
+  /** Stays true for the press event that can follow the pointer's release. */
+  isDragging(): boolean;
   startDrag(plannedTask: PlannedTask): void;
   endDrag(isCanceled: boolean): void;
 }

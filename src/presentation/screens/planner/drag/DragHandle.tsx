@@ -15,7 +15,7 @@ const ACTIVATION_DISTANCE = 5;
 export function DragHandle({ item }: { item: TaskItem }): ReactElement {
   const { t } = useFormatters();
   const { runTaskAction } = useTaskActions();
-  const { startPointerY, offsetY, startDrag, endDrag } = useDragController();
+  const { startPointerY, offsetY, isDragging, startDrag, endDrag } = useDragController();
   const viewRef = useMeasuredView(item.task.id);
   const pickUpTask = (): void => startDrag(item);
 
@@ -48,7 +48,7 @@ export function DragHandle({ item }: { item: TaskItem }): ReactElement {
         role="button"
         aria-label={t('planner.task.options', { title: item.task.title })}
         accessibilityHint={t('planner.task.optionsHint')}
-        onPress={() => runTaskAction('openMenu', item)}
+        onPress={() => !isDragging() && runTaskAction('openMenu', item)}
         className="w-11 items-center justify-center active:bg-surface-muted"
       >
         <Icon source="grip-lines" size={15} color="outline" />

@@ -10,7 +10,7 @@ import { View, type HostInstance } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 
@@ -24,6 +24,7 @@ import { DragContext, type DragController } from './DragContext';
 import { CONTENT_GUTTER, DragOverlay, type DragSession } from './DragOverlay';
 import { findDropTarget, listDropTargets, type ViewFrame } from './dropTargets';
 import { EMPTY_FRAME, measureView } from './measureView';
+import { useInitialScroll } from './useInitialScroll';
 
 interface DragScrollViewProps {
   day: PlannerDay;
@@ -47,14 +48,22 @@ export function DragScrollView({
   const showSnackbar = useShowSnackbar();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const contentRef = useRef<HostInstance>(null);
-  const scrollY = useScrollOffset(scrollRef);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollY.set(contentOffset.y),
+  );
   const startPointerY = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const [views] = useState(() => new Map<string, HostInstance>());
   const [session, setSession] = useState<DragSession>();
   const pendingSession = useRef<Promise<DragSession>>(undefined);
   const heights = useRef({ viewport: 0, content: 0 });
-  const isPositioned = useRef(false);
+  const { onContentSizeChange, onScrollBeginDrag } = useInitialScroll({
+    scrollRef,
+    isContentPartial,
+    measureTarget: () =>
+      measureView(initialInterval && views.get(initialInterval), contentRef.current),
+  });
 
   // Read through a ref, so that a change of tasks does not re-render every handle.
   const dayRef = useRef(day);
@@ -108,6 +117,7 @@ export function DragScrollView({
       views,
       startPointerY,
       offsetY,
+      isDragging: () => pendingSession.current !== undefined,
       startDrag(plannedTask) {
         hapticFeedback.pulse('medium');
         pendingSession.current = createSession(plannedTask);
@@ -117,28 +127,24 @@ export function DragScrollView({
       endDrag: (isCanceled) =>
         void pendingSession.current?.then((endedSession) => {
           setSession(undefined);
+          setTimeout(() => (pendingSession.current = undefined));
           if (!isCanceled) dropTask(endedSession);
         }),
     };
   }, [views, startPointerY, offsetY, scrollY, hapticFeedback, moveTask, showSnackbar, t]);
-
-  async function handleContentSizeChange(_width: number, height: number): Promise<void> {
-    heights.current.content = height;
-    if (isPositioned.current) return;
-    isPositioned.current = !isContentPartial;
-    if (!initialInterval) return;
-    const { top } = await measureView(views.get(initialInterval), contentRef.current);
-    scrollRef.current?.scrollTo({ y: top, animated: false });
-  }
 
   return (
     <DragContext value={controller}>
       <View className="flex-1">
         <Animated.ScrollView
           ref={scrollRef}
+          onScroll={handleScroll}
           onLayout={({ nativeEvent }) => (heights.current.viewport = nativeEvent.layout.height)}
-          onContentSizeChange={handleContentSizeChange}
-          onScrollBeginDrag={() => (isPositioned.current = true)}
+          onContentSizeChange={(_width, height) => {
+            heights.current.content = height;
+            void onContentSizeChange();
+          }}
+          onScrollBeginDrag={onScrollBeginDrag}
         >
           <View
             ref={contentRef}
