@@ -5,7 +5,9 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { withAccentColor } from './plugins/withAccentColor';
+import { withAlarmComponents } from './plugins/withAlarmComponents';
 import { withDebugPermissions } from './plugins/withDebugPermissions';
+import { withNotificationSound } from './plugins/withNotificationSound';
 import { withoutBackup } from './plugins/withoutBackup';
 import { withStorageLimit } from './plugins/withStorageLimit';
 
@@ -78,6 +80,7 @@ const baseConfig: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -114,9 +117,20 @@ const baseConfig: ExpoConfig = {
         isIosReducedAccuracyByDefault: true,
       },
     ],
+    // The alarm plays inside the notification library's service, so expo-audio needs none.
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          // Android 15 forbids starting a mediaPlayback service at boot, when late alarms fire.
+          foregroundService: { types: ['systemExempted'] },
+          icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
+        },
+      },
     ],
     // The magnetometer and accelerometer need no motion permission.
     ['expo-sensors', { motionPermission: false }],
@@ -131,5 +145,7 @@ export default function createConfig(): ExpoConfig {
   let config = withAccentColor(baseConfig, PRIMARY_COLORS);
   config = withDebugPermissions(config, NETWORK_PERMISSIONS);
   config = withStorageLimit(config, { sizeMb: 300 });
+  config = withAlarmComponents(config);
+  config = withNotificationSound(config, './assets/chime.wav');
   return withoutBackup(config);
 }

@@ -1,12 +1,15 @@
 import { createRepository } from '../../src/data/storage/createRepository';
+import { createReminderStore } from '../../src/domain/reminders/createReminderStore';
 import type { Services } from '../../src/domain/services/Services';
 import type { PreviewParameters } from '../PreviewParameters';
+import { createFakeAudioPlayer, type FakeAudioPlayer } from './createFakeAudioPlayer';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import {
   createFakeDeviceAuthenticator,
   type FakeDeviceAuthenticator,
 } from './createFakeDeviceAuthenticator';
 import { createFakeDeviceLocale, type FakeDeviceLocale } from './createFakeDeviceLocale';
+import { createFakeFileService, type FakeFileService } from './createFakeFileService';
 import { createFakeHapticFeedback, type FakeHapticFeedback } from './createFakeHapticFeedback';
 import { createFakeHeadingSensor, type FakeHeadingSensor } from './createFakeHeadingSensor';
 import { createFakeIdGenerator } from './createFakeIdGenerator';
@@ -15,12 +18,15 @@ import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './createFakeScreenPrivacy';
 import type { FakeStorage } from './createFakeStorage';
+import { simulateDelivery } from './simulateDelivery';
 
 export interface FakeServices extends Services {
   storage: FakeStorage;
+  audioPlayer: FakeAudioPlayer;
   clock: FakeClock;
   deviceAuthenticator: FakeDeviceAuthenticator;
   deviceLocale: FakeDeviceLocale;
+  fileService: FakeFileService;
   hapticFeedback: FakeHapticFeedback;
   headingSensor: FakeHeadingSensor;
   layoutDirection: FakeLayoutDirection;
@@ -33,18 +39,23 @@ export function createFakeServices(
   parameters: PreviewParameters,
   storage: FakeStorage,
 ): FakeServices {
-  return {
+  const clock = createFakeClock(parameters);
+  const services: FakeServices = {
     storage,
     repository: createRepository(storage),
-    clock: createFakeClock(parameters),
+    reminderStore: createReminderStore(),
+    audioPlayer: createFakeAudioPlayer(parameters),
+    clock,
     deviceAuthenticator: createFakeDeviceAuthenticator(parameters),
     deviceLocale: createFakeDeviceLocale(parameters),
+    fileService: createFakeFileService(parameters),
     hapticFeedback: createFakeHapticFeedback(),
     headingSensor: createFakeHeadingSensor(parameters),
     idGenerator: createFakeIdGenerator(),
     layoutDirection: createFakeLayoutDirection(),
     locationProvider: createFakeLocationProvider(parameters),
-    scheduler: createFakeScheduler(),
+    scheduler: createFakeScheduler(parameters, clock, (notification) => simulateDelivery(services, notification)),
     screenPrivacy: createFakeScreenPrivacy(parameters),
   };
+  return services;
 }

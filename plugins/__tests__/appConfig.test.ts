@@ -11,12 +11,14 @@ const EXPECTED_ANDROID_PERMISSIONS = {
   ACCESS_COARSE_LOCATION: 'Use current location',
   DETECT_SCREEN_CAPTURE: 'expo-screen-capture, which hides the journal',
   FOREGROUND_SERVICE: 'Adhan playback',
+  FOREGROUND_SERVICE_SYSTEM_EXEMPTED: 'Adhan playback',
   MODIFY_AUDIO_SETTINGS: 'Adhan playback',
   POST_NOTIFICATIONS: 'Reminders',
   RECEIVE_BOOT_COMPLETED: 'Reminders after a restart',
   SCHEDULE_EXACT_ALARM: 'Reminders at the exact time',
   USE_BIOMETRIC: 'Journal lock',
   USE_FINGERPRINT: 'Journal lock before Android 9',
+  USE_FULL_SCREEN_INTENT: 'The alarm over the lock screen',
   VIBRATE: 'Haptics and reminders',
   WAKE_LOCK: 'Reminders',
 };
@@ -91,7 +93,49 @@ describe('Android', () => {
   });
 });
 
+describe('Android alarm', () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
+  const lockScreenActivities = application.activity?.filter(({ $ }) => 'android:showWhenLocked' in $);
+
+  it('has showWhenLocked on the alarm activity only', () => {
+    expect(lockScreenActivities?.map(({ $ }) => $['android:name'])).toEqual(['app.bayn.alarm.AlarmActivity']);
+  });
+
+  it('keeps the alarm activity private and in a task of its own', () => {
+    expect(lockScreenActivities?.[0]?.$).toMatchObject({
+      'android:exported': 'false',
+      'android:launchMode': 'singleInstance',
+      'android:taskAffinity': '',
+      'android:noHistory': 'true',
+      'android:excludeFromRecents': 'true',
+    });
+  });
+
+  it('declares the foreground service as systemExempted', () => {
+    expect(application.service?.map(({ $ }) => $)).toContainEqual(
+      expect.objectContaining({
+        'android:name': 'app.notifee.core.ForegroundService',
+        'android:foregroundServiceType': 'systemExempted',
+      }),
+    );
+  });
+
+  it.each(['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'TIME_SET', 'TIMEZONE_CHANGED'])(
+    'reschedules on %s',
+    (action) => {
+      const receiver = application.receiver?.find(({ $ }) => $['android:name'] === 'app.bayn.alarm.RescheduleReceiver');
+      expect(receiver?.['intent-filter']?.[0]?.action).toContainEqual({
+        $: { 'android:name': `android.intent.action.${action}` },
+      });
+    },
+  );
+});
+
 describe('iOS', () => {
+  it('has the time-sensitive notification entitlement', () => {
+    expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  });
+
   it('has exactly the expected usage descriptions', () => {
     const keys = Object.keys(ios.infoPlist).filter((key) => key.includes('UsageDescription'));
     expect(keys.sort()).toEqual(Object.keys(EXPECTED_IOS_USAGE_DESCRIPTIONS).sort());

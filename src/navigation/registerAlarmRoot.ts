@@ -1,3 +1,10 @@
-import type { AppServices } from '../presentation/hooks/useServices';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
 
-export function registerAlarmRoot(_services: AppServices): void {}
+import type { AppServices } from '../presentation/hooks/useServices';
+import { AlarmRoot } from '../presentation/screens/alarm/AlarmRoot';
+
+/** Registers the root that plugins/android/AlarmActivity.kt shows. It has no navigator. */
+export function registerAlarmRoot(services: AppServices): void {
+  AppRegistry.registerComponent('alarm', () => () => createElement(AlarmRoot, { services }));
+}

@@ -1,8 +1,11 @@
 import { createRepository } from '../data/storage/createRepository';
+import { createReminderStore } from '../domain/reminders/createReminderStore';
 import type { Services } from '../domain/services/Services';
+import { createNativeAudioPlayer } from './createNativeAudioPlayer';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDeviceAuthenticator } from './createNativeDeviceAuthenticator';
 import { createNativeDeviceLocale } from './createNativeDeviceLocale';
+import { createNativeFileService } from './createNativeFileService';
 import { createNativeHapticFeedback } from './createNativeHapticFeedback';
 import { createNativeHeadingSensor } from './createNativeHeadingSensor';
 import { createNativeIdGenerator } from './createNativeIdGenerator';
@@ -13,17 +16,21 @@ import { createNativeScreenPrivacy } from './createNativeScreenPrivacy';
 import { createNativeStorage } from './createNativeStorage';
 
 export function createNativeServices(): Services {
+  const deviceLocale = createNativeDeviceLocale();
   return {
     repository: createRepository(createNativeStorage()),
+    reminderStore: createReminderStore(),
+    audioPlayer: createNativeAudioPlayer(),
     clock: createNativeClock(),
     deviceAuthenticator: createNativeDeviceAuthenticator(),
-    deviceLocale: createNativeDeviceLocale(),
+    deviceLocale,
+    fileService: createNativeFileService(),
     hapticFeedback: createNativeHapticFeedback(),
     headingSensor: createNativeHeadingSensor(),
     idGenerator: createNativeIdGenerator(),
     layoutDirection: createNativeLayoutDirection(),
     locationProvider: createNativeLocationProvider(),
-    scheduler: createNativeScheduler(),
+    scheduler: createNativeScheduler(deviceLocale),
     screenPrivacy: createNativeScreenPrivacy(),
   };
 }

@@ -1,7 +1,10 @@
 import type { Repository } from '../../data/storage/Repository';
+import type { ReminderStore } from '../reminders/createReminderStore';
+import type { AudioPlayer } from './AudioPlayer';
 import type { Clock } from './Clock';
 import type { DeviceAuthenticator } from './DeviceAuthenticator';
 import type { DeviceLocale } from './DeviceLocale';
+import type { FileService } from './FileService';
 import type { HapticFeedback } from './HapticFeedback';
 import type { HeadingSensor } from './HeadingSensor';
 import type { IdGenerator } from './IdGenerator';
@@ -13,9 +16,12 @@ import type { ScreenPrivacy } from './ScreenPrivacy';
 /** Everything outside the app's own logic. The entry point creates it once. */
 export interface Services {
   repository: Repository;
+  reminderStore: ReminderStore;
+  audioPlayer: AudioPlayer;
   clock: Clock;
   deviceAuthenticator: DeviceAuthenticator;
   deviceLocale: DeviceLocale;
+  fileService: FileService;
   hapticFeedback: HapticFeedback;
   headingSensor: HeadingSensor;
   idGenerator: IdGenerator;

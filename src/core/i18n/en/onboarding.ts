@@ -14,8 +14,9 @@ export const onboarding = {
     message: 'Choose what your local mosque uses. You can change this any time in Settings.',
   },
   reminders: {
-    title: 'A gentle reminder at each prayer',
-    message: 'Bayn can tell you when each prayer begins. Your phone will ask for permission next.',
+    title: 'How should Bayn remind you?',
+    message: 'Your phone will ask for permission next. You can set each prayer separately in Settings.',
+    soundTitle: 'Add an Adhan recording',
     allow: 'Turn on reminders',
     skip: 'Not now',
   },

@@ -1,1 +1,1 @@
-export type RemindersRouteParams = Record<never, never>;
+export type RemindersRouteParams = { Reminders: undefined; ReminderStatus: undefined };
