@@ -128,7 +128,9 @@ const baseConfig: ExpoConfig = {
         android: {
           // Android 15 forbids starting a mediaPlayback service at boot, when late alarms fire.
           foregroundService: { types: ['systemExempted'] },
-          icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
+          icons: [
+            { name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' },
+          ],
         },
       },
     ],

@@ -54,7 +54,9 @@ export function createFakeServices(
     idGenerator: createFakeIdGenerator(),
     layoutDirection: createFakeLayoutDirection(),
     locationProvider: createFakeLocationProvider(parameters),
-    scheduler: createFakeScheduler(parameters, clock, (notification) => simulateDelivery(services, notification)),
+    scheduler: createFakeScheduler(parameters, clock, (notification) =>
+      simulateDelivery(services, notification),
+    ),
     screenPrivacy: createFakeScreenPrivacy(parameters),
   };
   return services;

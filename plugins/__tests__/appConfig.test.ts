@@ -95,10 +95,14 @@ describe('Android', () => {
 
 describe('Android alarm', () => {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
-  const lockScreenActivities = application.activity?.filter(({ $ }) => 'android:showWhenLocked' in $);
+  const lockScreenActivities = application.activity?.filter(
+    ({ $ }) => 'android:showWhenLocked' in $,
+  );
 
   it('has showWhenLocked on the alarm activity only', () => {
-    expect(lockScreenActivities?.map(({ $ }) => $['android:name'])).toEqual(['app.bayn.alarm.AlarmActivity']);
+    expect(lockScreenActivities?.map(({ $ }) => $['android:name'])).toEqual([
+      'app.bayn.alarm.AlarmActivity',
+    ]);
   });
 
   it('keeps the alarm activity private and in a task of its own', () => {
@@ -123,7 +127,9 @@ describe('Android alarm', () => {
   it.each(['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'TIME_SET', 'TIMEZONE_CHANGED'])(
     'reschedules on %s',
     (action) => {
-      const receiver = application.receiver?.find(({ $ }) => $['android:name'] === 'app.bayn.alarm.RescheduleReceiver');
+      const receiver = application.receiver?.find(
+        ({ $ }) => $['android:name'] === 'app.bayn.alarm.RescheduleReceiver',
+      );
       expect(receiver?.['intent-filter']?.[0]?.action).toContainEqual({
         $: { 'android:name': `android.intent.action.${action}` },
       });

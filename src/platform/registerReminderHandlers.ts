@@ -95,7 +95,8 @@ async function handleEvent(services: Services, event: Event): Promise<void> {
 
 export function registerReminderHandlers(services: Services): void {
   // React Native never reports a rejected headless task as finished, so these tasks do not reject.
-  const onEvent = (event: Event): Promise<void> => handleEvent(services, event).catch(console.error);
+  const onEvent = (event: Event): Promise<void> =>
+    handleEvent(services, event).catch(console.error);
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
   if (Platform.OS !== 'android') return;

@@ -30,7 +30,8 @@ export async function handleReminderAction(
   const { reminderStore, repository, scheduler } = services;
   try {
     // Stored first, because Android may end the process once the alarm's service has stopped.
-    if (action === 'SNOOZE') await postponeAlarm(services, notification, SNOOZE_MINUTES * MINUTE_MS);
+    if (action === 'SNOOZE')
+      await postponeAlarm(services, notification, SNOOZE_MINUTES * MINUTE_MS);
   } finally {
     const { activeAlarm } = reminderStore.getState();
     if (activeAlarm?.notification.id === notification.id) activeAlarm.stop();

@@ -25,6 +25,7 @@ export const reminders: Translation<typeof source> = {
   prayer: {
     minutesBefore: { GENTLE: 'الدقائق قبل الوقت', ADHAN: 'إشعار هادئ قبله' },
     minutes: '{{minutes}} د',
+    preview: {
       GENTLE: 'موعد إشعار اليوم {{noticeTime}}.',
       ADHAN: 'موعد أذان اليوم {{time}}، ولا يُرفع قبل وقته أبدًا.',
       ADVANCE: 'موعد إشعار اليوم {{noticeTime}}، والأذان عند {{time}}.',

@@ -15,7 +15,8 @@ export const onboarding = {
   },
   reminders: {
     title: 'How should Bayn remind you?',
-    message: 'Your phone will ask for permission next. You can set each prayer separately in Settings.',
+    message:
+      'Your phone will ask for permission next. You can set each prayer separately in Settings.',
     soundTitle: 'Add an Adhan recording',
     allow: 'Turn on reminders',
     skip: 'Not now',

@@ -22,6 +22,7 @@ export const reminders = {
   prayer: {
     minutesBefore: { GENTLE: 'Minutes before', ADHAN: 'Quiet notice before' },
     minutes: '{{minutes}} min',
+    preview: {
       GENTLE: 'Today’s notification comes at {{noticeTime}}.',
       ADHAN: 'Today’s Adhan is at {{time}}. It never sounds early.',
       ADVANCE: 'Today’s notice comes at {{noticeTime}}, and the Adhan at {{time}}.',

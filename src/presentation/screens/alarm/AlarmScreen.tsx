@@ -31,14 +31,22 @@ function KeepAwake(): null {
 }
 
 /** Taller than `Button`, for a user who has just woken. */
-function AlarmButton({ alarm, action }: { alarm: ActiveAlarm; action: 'STOP' | 'SNOOZE' }): ReactElement {
+function AlarmButton({
+  alarm,
+  action,
+}: {
+  alarm: ActiveAlarm;
+  action: 'STOP' | 'SNOOZE';
+}): ReactElement {
   const { t } = useFormatters();
   const services = useServices();
   const isStop = action === 'STOP';
   return (
     <Pressable
       role="button"
-      onPress={() => handleReminderAction(services, alarm.notification, action).catch(console.error)}
+      onPress={() =>
+        handleReminderAction(services, alarm.notification, action).catch(console.error)
+      }
       className={`min-h-16 justify-center rounded-full px-6 py-2 active:opacity-70 ${isStop ? 'bg-primary' : 'border border-outline'}`}
     >
       <Text variant="screenTitle" color={isStop ? 'onPrimary' : 'text'} align="center">
