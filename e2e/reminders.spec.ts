@@ -1,7 +1,9 @@
 import { fireReminder } from './support/fireReminder';
 import { expect, getControl, openApp, restartApp, test } from './support/fixtures';
 
-test('acceptance check 4: the full-screen alarm appears at Dhuhr with no audio', async ({ page }) => {
+test('acceptance check 4: the full-screen alarm appears at Dhuhr with no audio', async ({
+  page,
+}) => {
   await openApp(page, 'settings', { now: '2027-01-11T11:00:00Z' });
   await getControl(page, /^Prayer reminders,/).click();
   await getControl(page, /^Dhuhr,/).click();

@@ -3,8 +3,10 @@ import type { ReminderNotification } from '../src/core/reminders/reminderNotific
 export const ASR_TIME = '2027-01-11T13:56:00Z';
 export const ASR_MS = Date.parse(ASR_TIME);
 
-/** Returns the Adhan of Asr in London on 2027-01-11. */
-export function createReminderNotification(changes: Partial<ReminderNotification> = {}): ReminderNotification {
+/** Returns an Adhan for Asr that fires at `ASR_TIME`. */
+export function createReminderNotification(
+  changes: Partial<ReminderNotification> = {},
+): ReminderNotification {
   return {
     id: '2027-01-11/ASR/ADHAN',
     prayer: 'ASR',

@@ -24,22 +24,39 @@ async function chooseAdhanInOnboarding(page: Page, t: TFunction) {
 
 export const states: ScreenState[] = [
   { name: 'settings', path: 'reminders', parameters, height: 1100 },
-  { name: 'prayer', path: 'reminders', parameters, prepare: (page, t) => openRow(page, t('common.timeNames.fajr')) },
+  {
+    name: 'prayer',
+    path: 'reminders',
+    parameters,
+    prepare: (page, t) => openRow(page, t('common.timeNames.fajr')),
+  },
   {
     name: 'recording',
     path: 'reminders',
-    parameters: { fileName: 'Adhan from the Prophet’s Mosque in Madinah (complete recording, 2026).mp3' },
+    parameters: {
+      fileName: 'Adhan from the Prophet’s Mosque in Madinah (complete recording, 2026).mp3',
+    },
     prepare: chooseRecording,
   },
-  { name: 'recording-refused', path: 'reminders', parameters: { file: 'large' }, prepare: chooseRecording },
+  {
+    name: 'recording-refused',
+    path: 'reminders',
+    parameters: { file: 'large' },
+    prepare: chooseRecording,
+  },
   {
     name: 'status',
     path: 'reminders/status',
     parameters,
     height: 1200,
-    prepare: (page) => page.getByText('13:56').or(page.getByText('1:56')).first().waitFor(),
+    prepare: (page) => page.getByText('13:57').first().waitFor(),
   },
-  { name: 'status-denied', path: 'reminders/status', parameters: { ...parameters, denied: 'NOTIFICATIONS,EXACT_ALARMS,FULL_SCREEN,BATTERY' }, height: 1100 },
+  {
+    name: 'status-denied',
+    path: 'reminders/status',
+    parameters: { ...parameters, denied: 'NOTIFICATIONS,EXACT_ALARMS,FULL_SCREEN,BATTERY' },
+    height: 1100,
+  },
   { name: 'banner', parameters: { denied: 'NOTIFICATIONS' } },
   {
     name: 'alarm',
@@ -48,10 +65,18 @@ export const states: ScreenState[] = [
   },
   {
     name: 'alarm-suhoor',
-    parameters: { now: '2027-02-15T03:00:00Z', clock: '12', settings: '{"ramadanMode":true,"suhoorAlarmMinutes":45}' },
+    parameters: {
+      now: '2027-02-15T03:00:00Z',
+      clock: '12',
+      settings: '{"ramadanMode":true,"suhoorAlarmMinutes":45}',
+    },
     prepare: (page) => fireReminder(page, '2027-02-15/FAJR/SUHOOR'),
   },
-  { name: 'onboarding-ios', parameters: { sample: 'none', platform: 'ios' }, prepare: chooseAdhanInOnboarding },
+  {
+    name: 'onboarding-ios',
+    parameters: { sample: 'none', platform: 'ios' },
+    prepare: chooseAdhanInOnboarding,
+  },
   {
     name: 'onboarding-sound',
     parameters: { sample: 'none', denied: 'EXACT_ALARMS' },

@@ -3,7 +3,14 @@ import { Platform } from 'react-native';
 
 import { createNativeAudioPlayer } from '../createNativeAudioPlayer';
 
-const mockPlayer = { isLoaded: false, duration: 0, addListener: jest.fn(), play: jest.fn(), pause: jest.fn(), release: jest.fn() };
+const mockPlayer = {
+  isLoaded: false,
+  duration: 0,
+  addListener: jest.fn(),
+  play: jest.fn(),
+  pause: jest.fn(),
+  release: jest.fn(),
+};
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => mockPlayer),
   setAudioModeAsync: jest.fn(async () => undefined),
@@ -29,7 +36,11 @@ afterEach(() => jest.useRealTimers());
 
 it('respects silent mode, and plays in the background on Android only', async () => {
   await startPlayback();
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: false, shouldPlayInBackground: Platform.OS === 'android', interruptionMode: 'doNotMix' });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: false,
+    shouldPlayInBackground: Platform.OS === 'android',
+    interruptionMode: 'doNotMix',
+  });
   expect(createAudioPlayer).toHaveBeenCalledWith({ uri });
 });
 

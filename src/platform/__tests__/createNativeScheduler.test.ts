@@ -1,5 +1,9 @@
 import { AppState, Linking, Platform } from 'react-native';
-import notifee, { AlarmType, AndroidImportance, type NotificationSettings } from 'react-native-notify-kit';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  type NotificationSettings,
+} from 'react-native-notify-kit';
 
 import { createFakeDeviceLocale } from '../../../dev/fakes/createFakeDeviceLocale';
 import { ASR_MS, createReminderNotification } from '../../../test/createReminderNotification';
@@ -10,7 +14,11 @@ jest.mock('react-native-notify-kit', () => require('./mockNotifee').createNotife
 
 const createTrigger = jest.mocked(notifee.createTriggerNotification);
 const adhan = createReminderNotification();
-const gentle = createReminderNotification({ id: 'gentle', reminderType: 'GENTLE', hasSound: false });
+const gentle = createReminderNotification({
+  id: 'gentle',
+  reminderType: 'GENTLE',
+  hasSound: false,
+});
 const deviceLocale = createFakeDeviceLocale({});
 
 function setPermissions({ authorizationStatus = 1, alarm = 1, fullScreenIntent = 1 } = {}) {
@@ -65,23 +73,37 @@ it('shows the prompt while the permission is undetermined', async () => {
 it('opens the system settings after a refusal', async () => {
   setPermissions({ authorizationStatus: 0 });
   await createNativeScheduler(deviceLocale).openSystemSetting('NOTIFICATIONS');
-  expect(Platform.OS === 'ios' ? Linking.openSettings : notifee.openNotificationSettings).toHaveBeenCalled();
+  expect(
+    Platform.OS === 'ios' ? Linking.openSettings : notifee.openNotificationSettings,
+  ).toHaveBeenCalled();
 });
 
 function createCommonPayload({ id }: typeof adhan) {
-  const data = { reminder: expect.stringContaining(`"id":"${id}"`), environment: expect.any(String) };
+  const data = {
+    reminder: expect.stringContaining(`"id":"${id}"`),
+    environment: expect.any(String),
+  };
   return { id, title: 'Time for Asr', body: '13:56 · London', data };
 }
 
 if (Platform.OS === 'android') {
   const prayedAction = { title: 'Prayed', pressAction: { id: 'PRAYED' } };
-  const commonOptions = { smallIcon: 'notification_icon', visibility: 1, defaults: [2], pressAction: { id: 'default', launchActivity: 'default' } };
+  const commonOptions = {
+    smallIcon: 'notification_icon',
+    visibility: 1,
+    defaults: [2],
+    pressAction: { id: 'default', launchActivity: 'default' },
+  };
   const alarmOptions = {
     ...commonOptions,
     channelId: 'alarms',
     category: 'alarm',
     importance: AndroidImportance.HIGH,
-    actions: [{ title: 'Stop', pressAction: { id: 'STOP' } }, { title: 'Snooze 5 min', pressAction: { id: 'SNOOZE' } }, prayedAction],
+    actions: [
+      { title: 'Stop', pressAction: { id: 'STOP' } },
+      { title: 'Snooze 5 min', pressAction: { id: 'SNOOZE' } },
+      prayedAction,
+    ],
   };
   const serviceOptions = { ...alarmOptions, asForegroundService: true, autoCancel: false };
   const createCall = (reminder: typeof adhan, android: object, type: AlarmType) => [
@@ -91,29 +113,44 @@ if (Platform.OS === 'android') {
 
   it('schedules the Adhan as an alarm clock with a service and a full-screen action', async () => {
     const fullScreenAction = { id: 'alarm', launchActivity: 'app.bayn.alarm.AlarmActivity' };
-    expect(await schedule(adhan)).toEqual([createCall(adhan, { ...serviceOptions, fullScreenAction }, AlarmType.SET_ALARM_CLOCK)]);
+    expect(await schedule(adhan)).toEqual([
+      createCall(adhan, { ...serviceOptions, fullScreenAction }, AlarmType.SET_ALARM_CLOCK),
+    ]);
   });
 
   it('schedules a gentle reminder as an exact alarm', async () => {
-    const android = { ...commonOptions, channelId: 'reminders', category: 'reminder', actions: [prayedAction] };
-    expect(await schedule(gentle)).toEqual([createCall(gentle, android, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE)]);
+    const android = {
+      ...commonOptions,
+      channelId: 'reminders',
+      category: 'reminder',
+      actions: [prayedAction],
+    };
+    expect(await schedule(gentle)).toEqual([
+      createCall(gentle, android, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE),
+    ]);
   });
 
   it('keeps the service without the full-screen permission', async () => {
     setPermissions({ fullScreenIntent: 0 });
-    expect(await schedule(adhan)).toEqual([createCall(adhan, serviceOptions, AlarmType.SET_ALARM_CLOCK)]);
+    expect(await schedule(adhan)).toEqual([
+      createCall(adhan, serviceOptions, AlarmType.SET_ALARM_CLOCK),
+    ]);
   });
 
   it('re-creates the Adhan as a chime notification when exact alarms are revoked', async () => {
     await schedule(adhan);
     setPermissions({ alarm: 0 });
     const android = { ...alarmOptions, channelId: 'alarm-chimes', sound: 'chime' };
-    expect(await schedule(adhan)).toEqual([createCall(adhan, android, AlarmType.SET_AND_ALLOW_WHILE_IDLE)]);
+    expect(await schedule(adhan)).toEqual([
+      createCall(adhan, android, AlarmType.SET_AND_ALLOW_WHILE_IDLE),
+    ]);
   });
 
   it('omits the chime of a silent Adhan without exact alarms', async () => {
     setPermissions({ alarm: 0 });
-    expect(await schedule({ ...adhan, hasSound: false })).toEqual([createCall(adhan, alarmOptions, AlarmType.SET_AND_ALLOW_WHILE_IDLE)]);
+    expect(await schedule({ ...adhan, hasSound: false })).toEqual([
+      createCall(adhan, alarmOptions, AlarmType.SET_AND_ALLOW_WHILE_IDLE),
+    ]);
   });
 
   it('gives a sound to the chime channel only', async () => {
@@ -137,7 +174,11 @@ if (Platform.OS === 'android') {
     jest.mocked(notifee.isBatteryOptimizationEnabled).mockResolvedValueOnce(true);
     jest.mocked(notifee.isChannelBlocked).mockResolvedValueOnce(true);
     expect(await createNativeScheduler(deviceLocale).getPrerequisiteStatus()).toEqual({
-      NOTIFICATIONS: true, CHANNELS: false, EXACT_ALARMS: false, FULL_SCREEN: true, BATTERY: false,
+      NOTIFICATIONS: true,
+      CHANNELS: false,
+      EXACT_ALARMS: false,
+      FULL_SCREEN: true,
+      BATTERY: false,
     });
   });
 } else {
@@ -145,12 +186,21 @@ if (Platform.OS === 'android') {
   const trigger = { type: 0, timestamp: ASR_MS };
 
   it('schedules the Adhan as a time-sensitive notification with the chime', async () => {
-    const ios = { interruptionLevel: 'timeSensitive', categoryId: 'STOP-SNOOZE-PRAYED', sound: 'chime.wav', foregroundPresentationOptions: { ...foregroundOptions, banner: false } };
+    const ios = {
+      interruptionLevel: 'timeSensitive',
+      categoryId: 'STOP-SNOOZE-PRAYED',
+      sound: 'chime.wav',
+      foregroundPresentationOptions: { ...foregroundOptions, banner: false },
+    };
     expect(await schedule(adhan)).toEqual([[{ ...createCommonPayload(adhan), ios }, trigger]]);
   });
 
   it('schedules a gentle reminder without sound', async () => {
-    const ios = { interruptionLevel: 'active', categoryId: 'PRAYED', foregroundPresentationOptions: { ...foregroundOptions, banner: true } };
+    const ios = {
+      interruptionLevel: 'active',
+      categoryId: 'PRAYED',
+      foregroundPresentationOptions: { ...foregroundOptions, banner: true },
+    };
     expect(await schedule(gentle)).toEqual([[{ ...createCommonPayload(gentle), ios }, trigger]]);
   });
 
@@ -158,7 +208,11 @@ if (Platform.OS === 'android') {
     await schedule();
     expect(jest.mocked(notifee.setNotificationCategories).mock.calls[0]?.[0]).toContainEqual({
       id: 'STOP-SNOOZE-PRAYED',
-      actions: [{ id: 'STOP', title: 'Stop' }, { id: 'SNOOZE', title: 'Snooze 5 min' }, { id: 'PRAYED', title: 'Prayed' }],
+      actions: [
+        { id: 'STOP', title: 'Stop' },
+        { id: 'SNOOZE', title: 'Snooze 5 min' },
+        { id: 'PRAYED', title: 'Prayed' },
+      ],
     });
   });
 

@@ -4,7 +4,9 @@ import type { Notification, Trigger } from 'react-native-notify-kit';
 export function createNotifeeMock() {
   const library = jest.requireActual('react-native-notify-kit/jest-mock');
   const distDirectory = require.resolve('react-native-notify-kit').replace(/index\.js$/, '');
-  const validateNotification = jest.requireActual(`${distDirectory}validators/validateNotification`).default;
+  const validateNotification = jest.requireActual(
+    `${distDirectory}validators/validateNotification`,
+  ).default;
   const validateTrigger = jest.requireActual(`${distDirectory}validators/validateTrigger`).default;
   const triggers = new Map<string | undefined, { notification: Notification; trigger: Trigger }>();
   return {
@@ -13,10 +15,15 @@ export function createNotifeeMock() {
     default: {
       ...library.default,
       createTriggerNotification: jest.fn(async (notification: Notification, trigger: Trigger) => {
-        triggers.set(notification.id, { notification: validateNotification(notification), trigger: validateTrigger(trigger) });
+        triggers.set(notification.id, {
+          notification: validateNotification(notification),
+          trigger: validateTrigger(trigger),
+        });
       }),
       getTriggerNotifications: jest.fn(async () => [...triggers.values()]),
-      cancelTriggerNotifications: jest.fn(async (ids: string[]) => ids.forEach((id) => triggers.delete(id))),
+      cancelTriggerNotifications: jest.fn(async (ids: string[]) =>
+        ids.forEach((id) => triggers.delete(id)),
+      ),
       cancelAllNotifications: jest.fn(async () => triggers.clear()),
     },
   };

@@ -1,12 +1,17 @@
 import { AppRegistry, Platform } from 'react-native';
 import notifee, { EventType, type EventDetail } from 'react-native-notify-kit';
 
-import { ASR_MS, ASR_TIME, createReminderNotification } from '../../../test/createReminderNotification';
+import {
+  ASR_MS,
+  ASR_TIME,
+  createReminderNotification,
+} from '../../../test/createReminderNotification';
 import { createTestServices, type TestOptions } from '../../../test/createTestServices';
 import { registerReminderHandlers } from '../registerReminderHandlers';
 
 jest.mock('react-native-notify-kit', () => require('./mockNotifee').createNotifeeMock());
 
+const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 const adhan = createReminderNotification();
 const notification = { id: adhan.id, data: { reminder: JSON.stringify(adhan) } };
 const LATE_TIME = '2027-01-11T14:07:00Z';
@@ -18,7 +23,9 @@ function registerHandlers(options: TestOptions = {}) {
 }
 
 async function sendEvent(type: EventType, detail: EventDetail = {}) {
-  void jest.mocked(notifee.onBackgroundEvent).mock.calls[0]![0]({ type, detail: { notification, ...detail } });
+  void jest
+    .mocked(notifee.onBackgroundEvent)
+    .mock.calls[0]![0]({ type, detail: { notification, ...detail } });
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -45,7 +52,9 @@ it.each([
 it('stores the prayer log on Prayed', async () => {
   const { storage } = registerHandlers();
   await sendEvent(EventType.ACTION_PRESS, { pressAction: { id: 'PRAYED' } });
-  expect(JSON.parse(storage.entries.get('bayn/a/prayerLogs/2027-01')!)).toMatchObject([{ date: '2027-01-11', prayer: 'ASR', prayed: true }]);
+  expect(JSON.parse(storage.entries.get('bayn/a/prayerLogs/2027-01')!)).toMatchObject([
+    { date: '2027-01-11', prayer: 'ASR', prayed: true },
+  ]);
 });
 
 if (Platform.OS === 'android') {
@@ -65,12 +74,15 @@ if (Platform.OS === 'android') {
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
   });
 
-  it.each([{ now: LATE_TIME }, { parameters: { denied: 'NOTIFICATIONS' } }])('stops the service without audio for %j', async (options) => {
-    const { audioPlayer } = registerHandlers(options);
-    await startService();
-    expect(audioPlayer.playedSources).toEqual([]);
-    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
-  });
+  it.each([{ now: LATE_TIME }, { parameters: { denied: 'NOTIFICATIONS' } }])(
+    'stops the service without audio for %j',
+    async (options) => {
+      const { audioPlayer } = registerHandlers(options);
+      await startService();
+      expect(audioPlayer.playedSources).toEqual([]);
+      expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+    },
+  );
 
   it('replaces a late chime notification with a notice', async () => {
     const { scheduler } = registerHandlers({ now: LATE_TIME });
@@ -82,11 +94,12 @@ if (Platform.OS === 'android') {
   it('schedules an alarm again that the library dropped', async () => {
     const { scheduler } = registerHandlers();
     await sendEvent(EventType.FG_ALREADY_EXIST);
-    expect(await scheduler.listPending()).toMatchObject([{ prayer: 'ASR', triggerTimestampMs: ASR_MS + 3000 }]);
+    expect(await scheduler.listPending()).toMatchObject([
+      { prayer: 'ASR', triggerTimestampMs: ASR_MS + 3000 },
+    ]);
   });
 
   it("reschedules in the receiver's headless task", async () => {
-    const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
     const { scheduler } = registerHandlers();
     const [taskName, getTask] = registerTask.mock.calls[0]!;
     await getTask()({});

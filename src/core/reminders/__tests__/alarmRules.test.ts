@@ -24,10 +24,15 @@ it.each([
   ['REFRESH', -30, []],
   ['SUHOOR', 10, ['STOP', 'SNOOZE']],
   ['SUHOOR', 5, ['STOP']],
-] as const)('gives %s, %i minutes before the prayer, the actions %j', (reminderType, minutesBefore, expected) => {
-  const triggerTimestampMs = ASR_MS - minutesBefore * MINUTE_MS;
-  expect(listReminderActions(createReminderNotification({ reminderType, triggerTimestampMs }))).toEqual(expected);
-});
+] as const)(
+  'gives %s, %i minutes before the prayer, the actions %j',
+  (reminderType, minutesBefore, expected) => {
+    const triggerTimestampMs = ASR_MS - minutesBefore * MINUTE_MS;
+    expect(
+      listReminderActions(createReminderNotification({ reminderType, triggerTimestampMs })),
+    ).toEqual(expected);
+  },
+);
 
 describe('selectAlarmSound', () => {
   const fajr = createReminderNotification({ prayer: 'FAJR' });
@@ -36,16 +41,23 @@ describe('selectAlarmSound', () => {
     ['FAJR', fajrRecording],
     ['ASR', standardRecording],
   ] as const)('selects the recording of %s', (prayer, recording) => {
-    expect(selectAlarmSound({ ...fajr, prayer }, settings, audio)).toEqual({ kind: 'RECORDING', recording });
+    expect(selectAlarmSound({ ...fajr, prayer }, settings, audio)).toEqual({
+      kind: 'RECORDING',
+      recording,
+    });
   });
 
   it('uses the standard recording for Fajr if it has none', () => {
-    expect(selectAlarmSound(fajr, settings, { ...audio, fajrRecording: null })).toMatchObject({ recording: standardRecording });
+    expect(selectAlarmSound(fajr, settings, { ...audio, fajrRecording: null })).toMatchObject({
+      recording: standardRecording,
+    });
   });
 
   it('uses the chime for suhoor, with recordings and adhanSilent', () => {
     const suhoor = { ...fajr, reminderType: 'SUHOOR' } as const;
-    expect(selectAlarmSound(suhoor, { ...settings, adhanSilent: true }, audio)).toEqual({ kind: 'CHIME' });
+    expect(selectAlarmSound(suhoor, { ...settings, adhanSilent: true }, audio)).toEqual({
+      kind: 'CHIME',
+    });
   });
 
   it.each([

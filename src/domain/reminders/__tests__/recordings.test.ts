@@ -7,7 +7,10 @@ it('replaces the stored file of the previous recording', async () => {
   await importRecording(services, 'standardRecording');
   await importRecording(services, 'standardRecording');
   const { standardRecording } = await services.repository.load(adhanAudioDocument);
-  expect(standardRecording).toEqual({ name: 'Makkah Adhan.mp3', path: expect.stringMatching(/^recordings\/[\w-]+\.mp3$/) });
+  expect(standardRecording).toEqual({
+    name: 'Makkah Adhan.mp3',
+    path: expect.stringMatching(/^recordings\/[\w-]+\.mp3$/),
+  });
   expect([...services.fileService.storedPaths]).toEqual([standardRecording?.path]);
 });
 

@@ -1,4 +1,8 @@
-import { ASR_MS, ASR_TIME, createReminderNotification } from '../../../../test/createReminderNotification';
+import {
+  ASR_MS,
+  ASR_TIME,
+  createReminderNotification,
+} from '../../../../test/createReminderNotification';
 import { createTestServices, type TestOptions } from '../../../../test/createTestServices';
 import { MINUTE_MS } from '../../../core/time/isoDate';
 import { adhanAudioDocument } from '../../../data/collections/reminders';
@@ -10,7 +14,9 @@ import { runAlarm } from '../runAlarm';
 
 const adhan = createReminderNotification();
 const seed: TestOptions['seed'] = (writer) =>
-  writer.setDocument(adhanAudioDocument, { standardRecording: { path: 'recordings/a.mp3', name: 'a.mp3' } });
+  writer.setDocument(adhanAudioDocument, {
+    standardRecording: { path: 'recordings/a.mp3', name: 'a.mp3' },
+  });
 const RECORDING_SOURCE = { uri: 'file:///documents/recordings/a.mp3' };
 
 beforeEach(() => jest.useFakeTimers());
@@ -29,7 +35,9 @@ it('plays the recording once, and then leaves a notice', async () => {
   audioPlayer.endPlayback('COMPLETED');
   await jest.advanceTimersByTimeAsync(0);
   expect(audioPlayer.playedSources).toEqual([RECORDING_SOURCE]);
-  expect([...scheduler.displayed.values()]).toMatchObject([{ reminderType: 'NOTICE', hasSound: false }]);
+  expect([...scheduler.displayed.values()]).toMatchObject([
+    { reminderType: 'NOTICE', hasSound: false },
+  ]);
   expect(onEnd).toHaveBeenCalled();
 });
 
@@ -67,7 +75,9 @@ it.each([
 });
 
 it('replaces an alarm that is 11 minutes late with a notice', async () => {
-  const { audioPlayer, scheduler, reminderStore } = await startAlarm({ now: '2027-01-11T14:07:00Z' });
+  const { audioPlayer, scheduler, reminderStore } = await startAlarm({
+    now: '2027-01-11T14:07:00Z',
+  });
   expect(audioPlayer.playedSources).toEqual([]);
   expect(reminderStore.getState().activeAlarm).toBeNull();
   expect([...scheduler.displayed.values()]).toMatchObject([{ reminderType: 'NOTICE' }]);
@@ -92,9 +102,9 @@ it('keeps a five-minute snooze through a reschedule', async () => {
   const { services, scheduler } = await startAlarm();
   await handleReminderAction(services, adhan, 'SNOOZE');
   await rescheduleReminders(services);
-  expect((await scheduler.listPending()).filter(({ origin }) => origin === 'SNOOZE')).toMatchObject([
-    { triggerTimestampMs: ASR_MS + 5 * MINUTE_MS, prayerTimestampMs: ASR_MS },
-  ]);
+  expect((await scheduler.listPending()).filter(({ origin }) => origin === 'SNOOZE')).toMatchObject(
+    [{ triggerTimestampMs: ASR_MS + 5 * MINUTE_MS, prayerTimestampMs: ASR_MS }],
+  );
 });
 
 it('clearReminders stops the alarm and removes triggers and recordings', async () => {
@@ -102,6 +112,10 @@ it('clearReminders stops the alarm and removes triggers and recordings', async (
   await importRecording(services, 'fajrRecording');
   await rescheduleReminders(services);
   await clearReminders(services);
-  expect([audioPlayer.isPlaying(), scheduler.pending.size, fileService.storedPaths.size]).toEqual([false, 0, 0]);
+  expect([audioPlayer.isPlaying(), scheduler.pending.size, fileService.storedPaths.size]).toEqual([
+    false,
+    0,
+    0,
+  ]);
   expect((await repository.load(adhanAudioDocument)).fajrRecording).toBeNull();
 });

@@ -1,7 +1,10 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { ASR_TIME, createReminderNotification } from '../../../../../test/createReminderNotification';
+import {
+  ASR_TIME,
+  createReminderNotification,
+} from '../../../../../test/createReminderNotification';
 import { createTestServices } from '../../../../../test/createTestServices';
 import { press } from '../../../../../test/renderApp';
 import { runAlarm } from '../../../../domain/reminders/runAlarm';

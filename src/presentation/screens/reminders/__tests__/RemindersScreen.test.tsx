@@ -64,7 +64,7 @@ it.each([
 
 it('lists the pending reminders on the status screen', async () => {
   await renderApp({ path: 'reminders/status' });
-  expect(await screen.findByText('13:56')).toBeOnTheScreen();
+  expect(await screen.findByText('13:57')).toBeOnTheScreen();
   expect(screen.getByText(/^Scheduled through 18 January 2027/)).toBeOnTheScreen();
 });
 
