@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import type { AppServices } from '../presentation/hooks/useServices';
@@ -6,5 +6,8 @@ import { AlarmRoot } from '../presentation/screens/alarm/AlarmRoot';
 
 /** Registers the root that plugins/android/AlarmActivity.kt shows. It has no navigator. */
 export function registerAlarmRoot(services: AppServices): void {
-  AppRegistry.registerComponent('alarm', () => () => createElement(AlarmRoot, { services }));
+  function AlarmApp(): ReactElement {
+    return createElement(AlarmRoot, { services });
+  }
+  AppRegistry.registerComponent('alarm', () => AlarmApp);
 }
