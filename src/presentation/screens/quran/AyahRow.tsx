@@ -8,13 +8,12 @@ import {
 } from '../../../core/quran/ayahReference';
 import type { AyahText } from '../../../data/content/loadSurah';
 import { loadQuranMetadata } from '../../../data/content/quranMetadata';
-import { ArabicText } from '../../components/ArabicText';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { QURAN_FONT } from '../../theme/typography';
 import { AyahActions } from './AyahActions';
-import { LanguageView } from './LanguageView';
+import { AyahArabicText } from './AyahArabicText';
 import { TranslationText } from './TranslationText';
 
 interface AyahRowProps extends AyahReference, AyahText {
@@ -62,9 +61,7 @@ export const AyahRow = memo(function AyahRow({
           )}
           <AyahActions reference={reference} isMarked={isMarked} />
         </View>
-        <LanguageView language="ar">
-          <ArabicText fontSize={Math.round(QURAN_FONT.size * textScale)}>{arabic}</ArabicText>
-        </LanguageView>
+        <AyahArabicText fontSize={Math.round(QURAN_FONT.size * textScale)} text={arabic} />
         {translation !== '' && <TranslationText text={translation} scale={textScale} />}
       </View>
     </View>

@@ -29,7 +29,11 @@ export const BookmarkCard = memo(function BookmarkCard({
       <ListCard>
         <AyahPreview surah={bookmark.surah} ayah={bookmark.ayah} />
         <View className="py-1">
-          {bookmark.note ? <Text className="px-4 pt-2">{bookmark.note}</Text> : null}
+          {bookmark.note ? (
+            <Text className="px-4 pt-2" style={{ writingDirection: 'auto' }}>
+              {bookmark.note}
+            </Text>
+          ) : null}
           <View className="flex-row items-center justify-between pe-1 ps-3">
             <Button
               variant="text"

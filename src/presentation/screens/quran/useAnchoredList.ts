@@ -17,6 +17,11 @@ function getRowOffset<Item>(list: FlashListRef<Item>, index: number): number {
   return (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset();
 }
 
+/** Unlike `scrollToIndex`, this also scrolls into the footer, which the last rows need. */
+function scrollToRow<Item>(list: FlashListRef<Item>, index: number): void {
+  list.scrollToOffset({ offset: getRowOffset(list, index), animated: false });
+}
+
 /**
  * FlashList estimates the heights above a row, and does not compensate for their measurement
  * during a programmatic scroll. The scroll is repeated until the row's offset stops changing.
@@ -28,8 +33,12 @@ async function alignRow<Item>(
 ): Promise<void> {
   for (let attemptCount = 0; attemptCount < MAX_ALIGNMENT_ATTEMPT_COUNT; attemptCount += 1) {
     const previousOffset = getRowOffset(list, index);
-    await list.scrollToIndex({ index, animated: false });
-    if (isCancelled() || getRowOffset(list, index) === previousOffset) return;
+    const pendingScroll = list.scrollToIndex({ index, animated: false });
+    scrollToRow(list, index);
+    await pendingScroll;
+    if (isCancelled()) return;
+    scrollToRow(list, index);
+    if (getRowOffset(list, index) === previousOffset) return;
   }
 }
 
@@ -81,8 +90,7 @@ export function useAnchoredList<Item>(
       initialScrollIndex: index === 0 ? undefined : index,
       onLoad: () => setAnchor((current) => ({ ...current, isLoaded: true })),
       onCommitLayoutEffect() {
-        if (!ref.current || !isAligning.current) return;
-        ref.current.scrollToOffset({ offset: getRowOffset(ref.current, index), animated: false });
+        if (ref.current && isAligning.current) scrollToRow(ref.current, index);
       },
       onScrollBeginDrag: () => (isAligning.current = false),
       viewabilityConfig: VIEWABILITY_CONFIG,
