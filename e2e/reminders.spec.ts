@@ -27,8 +27,8 @@ test('a snoozed alarm returns after five minutes', async ({ page }) => {
   await getControl(page, 'Snooze 5 min').click();
   const alarm = getControl(page, 'Time for Maghrib', 'dialog');
   await expect(alarm).toBeHidden();
-  await page.evaluate(() => previewServices.clock.setNow('2027-01-11T16:18:00Z'));
-  await expect(alarm).toContainText('16:13');
+  await page.evaluate(() => previewServices.clock.setNow('2027-01-11T16:19:00Z'));
+  await expect(alarm).toContainText('16:14');
 });
 
 test('a recording is still in use after a restart', async ({ page }) => {

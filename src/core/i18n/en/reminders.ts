@@ -29,7 +29,7 @@ export const reminders = {
     },
     applyToAll: 'Use for all five prayers',
   },
-  silent: { title: 'Adhan silent mode', subtitle: 'The alarm appears without sound' },
+  silent: { title: 'Adhan silent mode', subtitle: 'Appears without sound' },
   mute: {
     title: 'Mute Adhan audio until tomorrow',
     subtitle: 'Ends by itself',
