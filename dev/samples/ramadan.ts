@@ -17,7 +17,7 @@ function getSampleStatus(date: IsoDate): FastStatus | undefined {
 
 /** Covers at least a year, so that the `week` sample also has one Ramadan. */
 export function addRamadanSamples({ dates, today, createId, addRecords }: SampleContext): void {
-  const start = addDays(today, -Math.max(dates.length - 1, 340));
+  const start = addDays(today, -Math.max(dates.length - 1, 400));
   for (const date of listDates({ start, end: addDays(today, -1) })) {
     const status = getSampleStatus(date);
     if (status) addRecords(fastLogCollection, [{ id: createId(), date, status }]);

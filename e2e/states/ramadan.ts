@@ -6,18 +6,24 @@ const MID_RAMADAN = '2027-02-19T13:13:00Z';
 const settings = JSON.stringify({ ramadanMode: true, suhoorAlarmMinutes: 45 });
 const offsets = { fajr: 5, sunrise: 0, dhuhr: 0, asr: 0, maghrib: -3, isha: 0 };
 
+const openLog: ScreenState['prepare'] = (page, t) =>
+  getControl(page, t('ramadan.views.log'), 'radio').click();
+
 export const states: ScreenState[] = [
-  { name: 'month', path, parameters: { now: MID_RAMADAN, settings }, height: 1900 },
+  { name: 'overview', path, parameters: { now: MID_RAMADAN, settings }, height: 1000 },
+  { name: 'log', path, parameters: { now: MID_RAMADAN }, height: 1250, prepare: openLog },
   { name: 'before-ramadan', path, parameters: { sample: 'empty', clock: '12' } },
-  { name: 'no-location', path, parameters: { sample: 'empty', city: 'none' }, height: 1500 },
+  { name: 'no-location', path, parameters: { sample: 'empty', city: 'none' } },
   {
     name: 'day-status',
     path,
     parameters: { now: MID_RAMADAN },
-    prepare: (page, t) =>
-      page
+    async prepare(page, t) {
+      await openLog(page, t);
+      await page
         .getByRole('button', { name: new RegExp(`^${t('ramadan.day', { day: 5 })}[,،]`) })
-        .click(),
+        .click();
+    },
   },
   {
     name: 'makeup-errors',
@@ -54,7 +60,7 @@ export const states: ScreenState[] = [
     name: 'thirtieth-day',
     path,
     parameters: { now: '2027-03-08T19:00:00Z', settings },
-    prepare: (page) => page.getByRole('radio').nth(1).click(),
+    prepare: (page) => page.getByRole('radio').last().click(),
   },
   { name: 'today-after-eid', parameters: { now: '2027-03-11T13:00:00Z', settings }, height: 1000 },
 ];

@@ -4,6 +4,7 @@ import type { Translation } from '../Translation';
 export const ramadan: Translation<typeof source> = {
   title: 'رمضان',
   yearTitle: 'رمضان {{year}}',
+  views: { overview: 'نظرة عامة', log: 'سجل الصيام' },
   open: 'فتح رمضان',
   dayOfRamadan: 'اليوم {{day}} من رمضان',
   day: 'اليوم {{day}}',

@@ -8,6 +8,8 @@ export const calendar = {
   hijriYear: '{{year}} AH',
   goToDate: 'Go to a date',
   goToToday: 'Back to today',
+  upcomingEvents: 'Coming up',
+  pastEvents: 'Past',
   monthEvents: 'This month',
   dateRange: '{{start}} – {{end}}',
   evening: 'Evening of {{dates}}',
@@ -21,7 +23,6 @@ export const calendar = {
   sightingNote: 'Dates follow the Umm al-Qura calendar, and can differ with local sighting.',
   adjustDate: 'Adjust the Hijri date',
   prayerTimes: 'Prayer times',
-  dayColumn: 'Day',
   timesUnavailable: 'Prayer times are available from {{start}} to {{end}}.',
   amalTitle: 'Good deeds (amal)',
   plannerDate: 'Day to plan',
@@ -42,11 +43,11 @@ export const calendar = {
     tasua: { name: 'Tasu’a', text: 'The ninth of Muharram, the day before Ashura.' },
     ashura: {
       name: 'Ashura',
-      text: 'Musa fasted on this day, on which Allah saved the Children of Israel, and the Prophet ﷺ fasted it too.',
+      text: 'Musa fasted on this day, on which Allah saved the Children of Israel, and the Prophet (peace be upon him) fasted it too.',
     },
     mawlid: {
       name: 'Mawlid',
-      text: 'Many Muslims remember the birth of the Prophet ﷺ on this day. Practice differs, and so do reports of the date.',
+      text: 'Many Muslims remember the birth of the Prophet (peace be upon him) on this day. Practice differs, and so do reports of the date.',
     },
     rajab: { name: 'Rajab begins', text: 'Rajab is one of the four sacred months.' },
     isra: {
@@ -71,7 +72,7 @@ export const calendar = {
     },
     lastTenNights: {
       name: 'Last ten nights',
-      text: 'The Prophet ﷺ said to seek Laylat al-Qadr in the odd nights of the last ten of Ramadan.',
+      text: 'The Prophet (peace be upon him) said to seek Laylat al-Qadr in the odd nights of the last ten of Ramadan.',
     },
     eidAlFitr: {
       name: 'Eid al-Fitr',
@@ -106,11 +107,11 @@ export const calendar = {
     },
     fastTasua: {
       title: 'Fast Tasu’a',
-      text: 'The Prophet ﷺ intended to fast the ninth in the year that followed.',
+      text: 'The Prophet (peace be upon him) intended to fast the ninth in the year that followed.',
     },
     fastAshura: {
       title: 'Fast Ashura',
-      text: 'The Prophet ﷺ hoped that it would atone for the year before it.',
+      text: 'The Prophet (peace be upon him) hoped that it would atone for the year before it.',
     },
     avoidWrongdoing: {
       title: 'Reflect on a wrong to leave',
@@ -118,7 +119,7 @@ export const calendar = {
     },
     fastShaban: {
       title: 'Fast a day of Sha’ban',
-      text: 'Outside Ramadan, Aisha saw the Prophet ﷺ fast in no month more than in Sha’ban.',
+      text: 'Outside Ramadan, Aisha saw the Prophet (peace be upon him) fast in no month more than in Sha’ban.',
     },
     makeUpFasts: {
       title: 'Make up a fast',
@@ -131,7 +132,7 @@ export const calendar = {
     eatSuhoor: { title: 'Eat suhoor', text: 'Eat suhoor, for there is blessing in it.' },
     readQuran: {
       title: 'Read the Quran',
-      text: 'Jibril went over the Quran with the Prophet ﷺ on every night of Ramadan.',
+      text: 'Jibril went over the Quran with the Prophet (peace be upon him) on every night of Ramadan.',
     },
     shareIftar: {
       title: 'Give someone iftar',
@@ -139,19 +140,19 @@ export const calendar = {
     },
     prayAtNight: {
       title: 'Pray at night',
-      text: 'When the last ten began, the Prophet ﷺ spent the night in prayer and woke his family.',
+      text: 'When the last ten began, the Prophet (peace be upon him) spent the night in prayer and woke his family.',
     },
     askForPardon: {
       title: 'Ask for pardon',
-      text: 'The Prophet ﷺ taught Aisha to say: “O Allah, You are Pardoning and Generous, and You love to pardon, so pardon me.”',
+      text: 'The Prophet (peace be upon him) taught Aisha to say: “O Allah, You are Pardoning and Generous, and You love to pardon, so pardon me.”',
     },
     giveZakatAlFitr: {
       title: 'Give zakat al-fitr',
-      text: 'The Prophet ﷺ had it given before people went out to the Eid prayer.',
+      text: 'The Prophet (peace be upon him) had it given before people went out to the Eid prayer.',
     },
     eidPrayer: {
       title: 'Go to the Eid prayer',
-      text: 'On both Eids the Prophet ﷺ went out to the place of prayer, and began with the prayer.',
+      text: 'On both Eids the Prophet (peace be upon him) went out to the place of prayer, and began with the prayer.',
     },
     fastShawwal: {
       title: 'Fast a day of Shawwal',
@@ -163,7 +164,7 @@ export const calendar = {
     },
     fastArafah: {
       title: 'Fast the Day of Arafah',
-      text: 'The Prophet ﷺ hoped that it would atone for the year before it and the year after it.',
+      text: 'The Prophet (peace be upon him) hoped that it would atone for the year before it and the year after it.',
     },
     makeArafahDua: {
       title: 'Make dua',
@@ -171,7 +172,7 @@ export const calendar = {
     },
     offerSacrifice: {
       title: 'Offer the sacrifice',
-      text: 'The Prophet ﷺ said that this day begins with the prayer, and the sacrifice follows it.',
+      text: 'The Prophet (peace be upon him) said that this day begins with the prayer, and the sacrifice follows it.',
     },
     rememberAllah: {
       title: 'Remember Allah',
@@ -179,7 +180,7 @@ export const calendar = {
     },
     fastWhiteDay: {
       title: 'Fast a white day',
-      text: 'The Prophet ﷺ told Abu Dharr that if he fasted three days of a month, they should be the 13th, 14th and 15th.',
+      text: 'The Prophet (peace be upon him) told Abu Dharr that if he fasted three days of a month, they should be the 13th, 14th and 15th.',
     },
   },
 };

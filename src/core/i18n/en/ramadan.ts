@@ -1,6 +1,7 @@
 export const ramadan = {
   title: 'Ramadan',
   yearTitle: 'Ramadan {{year}}',
+  views: { overview: 'Overview', log: 'Fasting log' },
   open: 'Open Ramadan',
   dayOfRamadan: 'Day {{day}} of Ramadan',
   day: 'Day {{day}}',

@@ -9,7 +9,7 @@ import { NoLocationState } from '../../components/NoLocationState';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
-import { EventList } from './EventList';
+import { EventList, YearEvents } from './EventList';
 import { formatSupportedYears } from './formatCalendarText';
 import { HijriAdjustNote } from './HijriAdjustNote';
 import { MonthGrid } from './MonthGrid';
@@ -44,7 +44,7 @@ export const CalendarContent = memo(function CalendarContent({
   if (view === 'events') {
     return (
       <>
-        <EventList events={listYearEvents(year, settings.hijriAdjust)} />
+        <YearEvents events={listYearEvents(year, settings.hijriAdjust)} />
         <HijriAdjustNote />
       </>
     );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { CalendarEvent } from '../../../core/calendar/listEvents';
 import { countDaysBetween } from '../../../core/time/isoDate';
 import { ListCard } from '../../components/Card';
+import { Section } from '../../components/Section';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { EventRow } from './EventRow';
@@ -40,4 +41,20 @@ export function EventList({ events }: { events: CalendarEvent[] }): ReactElement
       {openEvent && <EventSheet event={openEvent} onClose={() => setOpenEvent(undefined)} />}
     </>
   );
+}
+
+/** Lists the events that are still to come before those that have passed. */
+export function YearEvents({ events }: { events: CalendarEvent[] }): ReactElement[] {
+  const { t } = useFormatters();
+  const today = useToday();
+  return [
+    { label: t('calendar.upcomingEvents'), items: events.filter(({ end }) => end >= today) },
+    { label: t('calendar.pastEvents'), items: events.filter(({ end }) => end < today) },
+  ]
+    .filter(({ items }) => items.length > 0)
+    .map(({ label, items }) => (
+      <Section key={label} label={label}>
+        <EventList events={items} />
+      </Section>
+    ));
 }

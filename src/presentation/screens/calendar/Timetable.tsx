@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
 import { TIME_NAMES } from '../../../core/prayer/prayerNames';
@@ -18,11 +18,21 @@ import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
-/** With large text, the day takes a line of its own and the six times wrap into two lines. */
-const CLASS_NAMES = {
-  regular: { day: 'w-[68px] ps-2', time: 'flex-1' },
-  compact: { day: 'w-full ps-2', time: 'w-1/3' },
-};
+const INITIAL_ROW_COUNT = 14;
+
+/** The window width, in units of the text size, that seven columns need. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+const STACKED_DAY_CLASS_NAME = 'w-full flex-row items-baseline gap-2 ps-2';
+
+/** With less room the day takes a line of its own, and with large text the times take two. */
+function useColumnClassNames(): { day: string; time: string } {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
+  return {
+    day: width / fontScale < MIN_SINGLE_LINE_WIDTH ? STACKED_DAY_CLASS_NAME : 'w-[68px] ps-2',
+    time: isCompact ? 'w-1/3' : 'min-w-8 flex-1',
+  };
+}
 
 interface TimetableProps {
   range: DateRange;
@@ -36,10 +46,10 @@ interface TimetableRowProps extends Omit<TimetableProps, 'range'> {
   isToday: boolean;
 }
 
-function TimetableRow(props: TimetableRowProps): ReactElement {
+const TimetableRow = memo(function TimetableRow(props: TimetableRowProps): ReactElement {
   const { date, hijriDay, isToday, settings, onSelect } = props;
   const { formatDate, formatTimeParts } = useFormatters();
-  const classNames = CLASS_NAMES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const classNames = useColumnClassNames();
   const times = calculatePrayerTimes(date, settings);
   const fridayClassName = getWeekday(date) === FRIDAY ? 'bg-surface-muted' : '';
   return (
@@ -70,13 +80,13 @@ function TimetableRow(props: TimetableRowProps): ReactElement {
       ))}
     </Pressable>
   );
-}
+});
 
 /** The six times of each day in `range`, under column headings that stay in view. */
 export function Timetable({ range, settings, onSelect }: TimetableProps): ReactElement {
   const { t, formatTimeName } = useFormatters();
   const today = useToday();
-  const classNames = CLASS_NAMES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const classNames = useColumnClassNames();
   const dates = listDates(range);
   const hasEstimates = dates.some(
     (date) => calculatePrayerTimes(date, settings).estimatedTimeNames.length > 0,
@@ -84,9 +94,7 @@ export function Timetable({ range, settings, onSelect }: TimetableProps): ReactE
   return (
     <View className="mx-2 flex-1 overflow-hidden rounded-t-card border border-b-0 border-border bg-surface">
       <View className="flex-row flex-wrap border-b border-border px-1 py-2.5">
-        <Text variant="small" color="textSecondary" className={classNames.day}>
-          {t('calendar.dayColumn')}
-        </Text>
+        <View className={classNames.day} />
         {TIME_NAMES.map((timeName) => (
           <Text
             key={timeName}
@@ -99,23 +107,30 @@ export function Timetable({ range, settings, onSelect }: TimetableProps): ReactE
           </Text>
         ))}
       </View>
-      <ScrollView contentContainerClassName="p-1 pb-6">
-        {dates.map((date, index) => (
+      <FlatList
+        // A new month starts at its first day, and renders only the first screen of rows at once.
+        key={range.start}
+        data={dates}
+        keyExtractor={(date) => date}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        contentContainerClassName="p-1 pb-6"
+        renderItem={({ item: date, index }) => (
           <TimetableRow
-            key={index}
             {...{ date, settings, onSelect }}
             hijriDay={index + 1}
             isToday={date === today}
           />
-        ))}
-        <View className="gap-1 px-1 pt-3">
-          {hasEstimates && <Footnote>{t('today.estimatedNote')}</Footnote>}
-          <TimezoneNote
-            timezone={settings.timezone}
-            instantMs={calculatePrayerTimes(range.start, settings).dhuhr}
-          />
-        </View>
-      </ScrollView>
+        )}
+        ListFooterComponent={
+          <View className="gap-1 px-1 pt-3">
+            {hasEstimates && <Footnote>{t('today.estimatedNote')}</Footnote>}
+            <TimezoneNote
+              timezone={settings.timezone}
+              instantMs={calculatePrayerTimes(range.start, settings).dhuhr}
+            />
+          </View>
+        }
+      />
     </View>
   );
 }

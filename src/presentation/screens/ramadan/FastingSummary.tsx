@@ -59,9 +59,7 @@ export function FastingSummary(props: FastingSummaryProps): ReactElement {
               {formatTitle(t, day, today, records)}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {date > today
-                ? `${t('calendar.tomorrow')} · ${formatDate(date, 'medium')}`
-                : formatDate(date, 'medium')}
+              {`${t(date > today ? 'calendar.tomorrow' : 'common.today')} · ${formatDate(date, 'medium')}`}
             </Text>
           </View>
           {onOpenRamadan && (

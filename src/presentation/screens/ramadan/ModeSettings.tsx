@@ -8,54 +8,65 @@ import {
 import { setRamadanMode } from '../../../domain/ramadan/setRamadanMode';
 import { updateSettings } from '../../../domain/settings/updateSettings';
 import { ListCard } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
+import { useReminderNotices } from '../reminders/useReminderNotices';
 
 const DEFAULT_ALARM_MINUTES = 45;
 const ALARM_STEP_MINUTES = 5;
+
+/** Names any permission without which the alarm would not ring. */
+function PermissionNotices(): ReactElement[] {
+  return useReminderNotices().map(({ id, ...notice }) => <Notice key={id} {...notice} />);
+}
 
 export function ModeSettings(): ReactElement {
   const { t } = useFormatters();
   const { ramadanMode, suhoorAlarmMinutes } = useSettings();
   const setMode = useDomainAction(setRamadanMode);
   const saveSettings = useDomainAction(updateSettings);
+  const isAlarmOn = ramadanMode && suhoorAlarmMinutes !== null;
   return (
-    <ListCard>
-      <SwitchRow
-        title={t('ramadan.mode.title')}
-        subtitle={t('ramadan.mode.subtitle')}
-        value={ramadanMode}
-        onChange={setMode}
-      />
-      {ramadanMode && (
+    <>
+      <ListCard>
         <SwitchRow
-          title={t('ramadan.alarm.title')}
-          subtitle={t('ramadan.alarm.subtitle')}
-          value={suhoorAlarmMinutes !== null}
-          onChange={(isOn) =>
-            saveSettings({ suhoorAlarmMinutes: isOn ? DEFAULT_ALARM_MINUTES : null })
-          }
+          title={t('ramadan.mode.title')}
+          subtitle={t('ramadan.mode.subtitle')}
+          value={ramadanMode}
+          onChange={setMode}
         />
-      )}
-      {ramadanMode && suhoorAlarmMinutes !== null && (
-        <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2">
-          <Text variant="rowTitle" className="shrink">
-            {t('ramadan.alarm.minutes')}
-          </Text>
-          <Stepper
-            label={t('ramadan.alarm.minutes')}
-            value={suhoorAlarmMinutes}
-            min={MIN_SUHOOR_ALARM_MINUTES}
-            max={MAX_SUHOOR_ALARM_MINUTES}
-            step={ALARM_STEP_MINUTES}
-            onChange={(minutes) => saveSettings({ suhoorAlarmMinutes: minutes })}
+        {ramadanMode && (
+          <SwitchRow
+            title={t('ramadan.alarm.title')}
+            subtitle={t('ramadan.alarm.subtitle')}
+            value={suhoorAlarmMinutes !== null}
+            onChange={(isOn) =>
+              saveSettings({ suhoorAlarmMinutes: isOn ? DEFAULT_ALARM_MINUTES : null })
+            }
           />
-        </View>
-      )}
-    </ListCard>
+        )}
+        {isAlarmOn && (
+          <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2">
+            <Text variant="rowTitle" className="shrink">
+              {t('ramadan.alarm.minutes')}
+            </Text>
+            <Stepper
+              label={t('ramadan.alarm.minutes')}
+              value={suhoorAlarmMinutes}
+              min={MIN_SUHOOR_ALARM_MINUTES}
+              max={MAX_SUHOOR_ALARM_MINUTES}
+              step={ALARM_STEP_MINUTES}
+              onChange={(minutes) => saveSettings({ suhoorAlarmMinutes: minutes })}
+            />
+          </View>
+        )}
+      </ListCard>
+      {isAlarmOn && <PermissionNotices />}
+    </>
   );
 }
