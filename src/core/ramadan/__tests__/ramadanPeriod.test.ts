@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRecords, type RecordOptions } from '../../../../test/ramadanFixtures';
 import { addDays, countDaysBetween } from '../../time/isoDate';
