@@ -15,8 +15,8 @@ import { TIME_ICONS } from '../../components/timeIcons';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 
-/** In a shorter window, the emblem would push the time out of view. */
-const MIN_HEIGHT_FOR_EMBLEM = 620;
+/** In a shorter window, the emblem would push the sound's name out of view. */
+const MIN_HEIGHT_FOR_EMBLEM = 760;
 
 interface AlarmHeading {
   icon: IconSource;
