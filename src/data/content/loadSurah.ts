@@ -17,10 +17,15 @@ const TRANSLATION_LOADERS: Record<string, () => TextModule> = {
   'ur-kanzuliman': () => require('./generated/quran/ur-kanzuliman'),
 };
 
+/** Each row of a result list reads its surah, which must be parsed only once. */
+const surahTextCache = new Map<TextModule[number], string[]>();
+
 function readSurahTexts(textModule: TextModule, surah: number): string[] {
   const readTexts = textModule[surah - 1];
   if (!readTexts) throw new RangeError(`surah ${surah} is out of range 1..${SURAH_COUNT}`);
-  return readTexts();
+  const texts = surahTextCache.get(readTexts) ?? readTexts();
+  surahTextCache.set(readTexts, texts);
+  return texts;
 }
 
 function readTranslation(surah: number, translationId: string): string[] {

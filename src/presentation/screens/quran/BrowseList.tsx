@@ -12,6 +12,7 @@ import { NumberedRow } from './NumberedRow';
 import { SurahRow } from './SurahRow';
 import { useOpenReader } from './useOpenReader';
 
+const DRAW_DISTANCE = 150;
 const LIST_KINDS = ['surahs', 'juz'] as const;
 
 type ListKind = (typeof LIST_KINDS)[number];
@@ -50,6 +51,7 @@ export const BrowseList = memo(function BrowseList(): ReactElement {
   return (
     <FlashList
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => `${item.kind}-${item.number}`}
       getItemType={(item) => item.kind}

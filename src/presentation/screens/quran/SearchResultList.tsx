@@ -20,6 +20,9 @@ import { AyahPreview } from './AyahPreview';
 import { SurahRow } from './SurahRow';
 import { TranslationSheet } from './TranslationOptions';
 
+/** Most result lists are replaced by the next keystroke, so few rows are drawn ahead. */
+const DRAW_DISTANCE = 100;
+
 type ResultItem =
   | { kind: 'notice'; message: string }
   | { kind: 'surah'; surah: number }
@@ -108,6 +111,7 @@ export const SearchResultList = memo(function SearchResultList({
           // A new list starts at the top and renders only the rows that are visible.
           key={query}
           data={items}
+          drawDistance={DRAW_DISTANCE}
           renderItem={renderItem}
           keyExtractor={getItemKey}
           getItemType={(item) => item.kind}
