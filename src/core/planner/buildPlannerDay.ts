@@ -86,7 +86,7 @@ function comparePlannedTasks(first: PlannedTask, second: PlannedTask): number {
   );
 }
 
-/** `storedTasks` are the records of `getPlannerDayRange(date)`. */
+/** `storedTasks` must include the records of `getPlannerDayRange(date)`. */
 export function buildPlannerDay(
   date: IsoDate,
   storedTasks: readonly Task[],

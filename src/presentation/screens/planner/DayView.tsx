@@ -16,13 +16,13 @@ interface DayViewProps {
   settings: LocatedSettings;
 }
 
-/** Mount one per date. It opens at the current interval, if `day` contains it. */
+/** Opens at the current interval, if `day` contains it. */
 export function DayView({ day, settings }: DayViewProps): ReactElement {
   const { date, beforeFajrTasks, intervals } = day;
   const currentEvent = useCurrentEvent(settings);
   const currentIndex = intervals.findIndex(({ startMs }) => startMs === currentEvent.instantMs);
   const dayTasks = listDayTasks(day);
-  const isPartial = useDeferredValue(false, dayTasks.length > INITIAL_CARD_COUNT);
+  const isPartial = useDeferredValue(date, '') !== date && dayTasks.length > INITIAL_CARD_COUNT;
   const firstTasks =
     currentIndex < 0 ? dayTasks : intervals.slice(currentIndex).flatMap(({ tasks }) => tasks);
   const visibleTasks = isPartial ? firstTasks.slice(0, INITIAL_CARD_COUNT) : undefined;
@@ -43,7 +43,8 @@ export function DayView({ day, settings }: DayViewProps): ReactElement {
       {intervals.map((plannedInterval) => (
         <IntervalSection
           key={plannedInterval.interval}
-          {...{ plannedInterval, visibleTasks }}
+          {...plannedInterval}
+          visibleTasks={visibleTasks}
           phase={getTimelinePhase(plannedInterval.startMs, currentEvent.instantMs)}
         />
       ))}

@@ -9,8 +9,8 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTaskActions } from './taskActions';
+import { useHasTimeColumn } from './useHasTimeColumn';
 
 interface IntervalHeaderProps extends Omit<PlannedInterval, 'tasks' | 'freeMinutes'> {
   title: string;
@@ -38,30 +38,33 @@ export const IntervalHeader = memo(function IntervalHeader({
   const formatters = useFormatters();
   const { t, formatTime } = formatters;
   const { openNewTask } = useTaskActions();
-  const heading = useIsCompactLayout() ? `${formatTime(startMs)} ${title}` : title;
+  const hasTimeColumn = useHasTimeColumn();
   const freeText = freeMinutes === undefined ? undefined : formatFreeTime(formatters, freeMinutes);
+  const caption = [!hasTimeColumn && formatTime(startMs), freeText].filter(Boolean).join(' · ');
   const plannedFraction = 1 - ((freeMinutes ?? 0) * MINUTE_MS) / (endMs - startMs);
   return (
     <Pressable
       role="button"
-      aria-label={[heading, freeText, isCurrent && t('planner.now'), t('planner.addTask')]
+      aria-label={[title, caption, isCurrent && t('planner.now'), t('planner.addTask')]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openNewTask({ plannerDate, interval })}
       className="min-h-11 flex-row items-center gap-2 ps-0.5 active:opacity-60"
     >
       <View className="flex-1">
-        <Text weight="bold">{heading}</Text>
-        {freeText && (
+        <Text weight="bold">{title}</Text>
+        {caption !== '' && (
           <View className="flex-row items-center gap-2">
             <Text
               variant="caption"
               color={plannedFraction > 1 ? 'accent' : 'textSecondary'}
               className="shrink"
             >
-              {freeText}
+              {caption}
             </Text>
-            {plannedFraction > 0 && <ProgressBar fraction={plannedFraction} className="w-10" />}
+            {hasTimeColumn && freeText && plannedFraction > 0 && (
+              <ProgressBar fraction={plannedFraction} className="w-10" />
+            )}
           </View>
         )}
       </View>

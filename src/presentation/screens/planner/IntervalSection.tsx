@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { PlannedInterval, PlannedTask } from '../../../core/planner/buildPlannerDay';
 import { INTERVAL_TIME_NAMES } from '../../../core/planner/intervals';
@@ -7,6 +8,7 @@ import type { IsoDate } from '../../../core/time/isoDate';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { arePlannedTasksEqual } from './arePlannedTasksEqual';
 import { useMeasuredView } from './drag/DragContext';
 import { DragHandle } from './drag/DragHandle';
 import { formatInterval } from './formatTask';
@@ -44,11 +46,12 @@ export function BeforeFajrSection({
   );
 }
 
-export function IntervalSection({
-  plannedInterval: { tasks, ...headerProps },
+function UnmemoizedIntervalSection({
+  tasks,
   phase,
   visibleTasks,
-}: SectionProps & { plannedInterval: PlannedInterval }): ReactElement {
+  ...headerProps
+}: SectionProps & PlannedInterval): ReactElement {
   const formatters = useFormatters();
   const { t } = formatters;
   const { openNewTask } = useTaskActions();
@@ -82,3 +85,11 @@ export function IntervalSection({
     </TimelineRow>
   );
 }
+
+export const IntervalSection = memo(
+  UnmemoizedIntervalSection,
+  ({ tasks: firstTasks, ...firstProps }, { tasks: secondTasks, ...secondProps }) =>
+    shallowEqual(firstProps, secondProps) &&
+    firstTasks.length === secondTasks.length &&
+    firstTasks.every((plannedTask, index) => arePlannedTasksEqual(plannedTask, secondTasks[index])),
+);

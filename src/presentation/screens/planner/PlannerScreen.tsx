@@ -19,7 +19,7 @@ import { CarryOverNotice } from './CarryOverNotice';
 import { DayView } from './DayView';
 import { useTaskActions } from './taskActions';
 import { TaskActionsProvider } from './TaskActionsProvider';
-import { usePlannerDay } from './usePlannerDay';
+import { usePlannerDays } from './usePlannerDays';
 import { useSelectedDate } from './useSelectedDate';
 
 interface PlannerProps {
@@ -28,8 +28,8 @@ interface PlannerProps {
 
 /** Reads the tasks, so that a change to one does not re-render the header. */
 function LoadedDay({ date, settings }: PlannerProps & { date: IsoDate }): ReactElement {
-  const day = usePlannerDay(date, settings);
-  return day ? <DayView key={date} day={day} settings={settings} /> : <LoadingState />;
+  const day = usePlannerDays({ start: date, end: date }, settings)?.[0];
+  return day ? <DayView day={day} settings={settings} /> : <LoadingState />;
 }
 
 function Planner({ settings }: PlannerProps): ReactElement {

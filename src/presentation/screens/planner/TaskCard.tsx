@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { CheckCircle } from '../../components/CheckCircle';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { arePlannedTasksEqual } from './arePlannedTasksEqual';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { formatTaskSummary } from './formatTask';
 import { listMenuActions, useTaskActions, type MenuAction, type TaskItem } from './taskActions';
@@ -76,15 +76,6 @@ function UnmemoizedTaskCard({ item, Handle }: TaskCardProps): ReactElement {
   );
 }
 
-/** Items and derived occurrences are rebuilt on every change, so they are compared by value. */
-function areCardPropsEqual(
-  { item: first }: TaskCardProps,
-  { item: second }: TaskCardProps,
-): boolean {
-  return (
-    shallowEqual(first.task, second.task) &&
-    shallowEqual({ ...first, task: null }, { ...second, task: null })
-  );
-}
-
-export const TaskCard = memo(UnmemoizedTaskCard, areCardPropsEqual);
+export const TaskCard = memo(UnmemoizedTaskCard, (first, second) =>
+  arePlannedTasksEqual(first.item, second.item),
+);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { INTERVAL_TIME_NAMES } from '../../../core/planner/intervals';
 import type { TaskFormValues } from '../../../core/planner/taskFormSchema';
 import { applyFormChanges, convertToTaskInput } from '../../../core/planner/taskFormValues';
 import { INTERVALS, TASK_CATEGORIES } from '../../../core/planner/taskSchema';
@@ -9,7 +8,6 @@ import type { LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FormTextField } from '../../components/FormTextField';
-import { TIME_ICONS } from '../../components/timeIcons';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { ChipField } from './ChipField';
@@ -72,7 +70,6 @@ export function TaskFormFields({
         value={values.interval}
         getChipProps={(interval) => ({
           label: formatInterval(formatters, { plannerDate: values.plannerDate, interval }),
-          icon: TIME_ICONS[INTERVAL_TIME_NAMES[interval].start],
         })}
         onChange={(interval) => changeValues({ interval })}
       />

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { TaskFormValues } from '../../../core/planner/taskFormSchema';
 import {
@@ -19,6 +19,9 @@ import { FormTextField } from '../../components/FormTextField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatInterval } from './formatTask';
 import { TaskFormFields } from './TaskFormFields';
+
+/** Keeps the sheet at its final height until the optional fields render. */
+const OPTIONAL_FIELDS_HEIGHT = 640;
 
 export interface TaskSubmission {
   input: TaskInput;
@@ -55,6 +58,8 @@ export function TaskFormSheet({
   const [resolver] = useState(() => zodResolver(createTaskFormSchema(settings)));
   const form = useForm({ resolver, defaultValues });
   const { isDirty } = form.formState;
+  // The first paint has only the title, so that typing can start at once.
+  const hasOptionalFields = useDeferredValue(true, false);
 
   function getNotice(values: TaskFormValues, input: TaskInput): string | undefined {
     const slot = findTaskSlot(input, settings);
@@ -82,7 +87,11 @@ export function TaskFormSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      <TaskFormFields form={form} {...fieldProps} />
+      {hasOptionalFields ? (
+        <TaskFormFields form={form} {...fieldProps} />
+      ) : (
+        <View style={{ height: OPTIONAL_FIELDS_HEIGHT }} />
+      )}
       {onDelete && (
         <Button
           variant="danger"

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TIME_ICONS } from '../../components/timeIcons';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useHasTimeColumn } from './useHasTimeColumn';
 
 const TIME_COLUMN_WIDTH = 42;
 const PHASE_STYLES = {
@@ -37,12 +37,12 @@ const TimelineMarker = memo(function TimelineMarker({
 }: TimelineMarkerProps): ReactElement {
   const { formatTimeParts } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const isCompact = useIsCompactLayout();
+  const hasTimeColumn = useHasTimeColumn();
   const { nodeClassName, iconColor } = PHASE_STYLES[phase];
   const time = startMs === undefined ? undefined : formatTimeParts(startMs);
   return (
     <>
-      {!isCompact && (
+      {hasTimeColumn && (
         <View className="h-11 justify-center" style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
           <Text variant="caption" weight="bold" color="textSecondary" align="end" isTabular>
             {time?.digits}
@@ -73,7 +73,7 @@ interface TimelineRowProps extends TimelineMarkerProps {
   children: ReactNode;
 }
 
-/** A time and its node on the timeline, beside `children`. A compact layout omits the time. */
+/** A time and its node on the timeline, beside `children`. A narrow layout omits the time. */
 export function TimelineRow({ label, children, ...markerProps }: TimelineRowProps): ReactElement {
   return (
     <View role="group" aria-label={label} className="flex-row gap-2">

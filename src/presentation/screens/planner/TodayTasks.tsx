@@ -18,7 +18,7 @@ import { listTaskItems, useTaskActions } from './taskActions';
 import { TaskActionsProvider } from './TaskActionsProvider';
 import { TaskCard } from './TaskCard';
 import { getTimelinePhase, TimelineRow } from './TimelineRow';
-import { usePlannerDay } from './usePlannerDay';
+import { usePlannerDays } from './usePlannerDays';
 
 /** Cards per interval in the first paint. The rest are below the fold and render afterwards. */
 const INITIAL_CARD_COUNT = 2;
@@ -90,15 +90,12 @@ function TodayTaskList({ settings }: { settings: LocatedSettings }): ReactElemen
   const { openNewTask } = useTaskActions();
   const currentEvent = useCurrentEvent(settings);
   const today = useToday();
-  const currentDay = usePlannerDay(currentEvent.date, settings);
-  const calendarDay = usePlannerDay(today, settings);
-  if (!currentDay || !calendarDay) return <LoadingState />;
-
+  const start = currentEvent.date;
   // Between midnight and Fajr, the new day follows the previous evening.
-  const intervals = [
-    ...currentDay.intervals,
-    ...(today > currentDay.date ? calendarDay.intervals : []),
-  ];
+  const days = usePlannerDays({ start, end: today > start ? today : start }, settings);
+  if (!days) return <LoadingState />;
+
+  const intervals = days.flatMap((day) => day.intervals);
   const hasTasks = intervals.some(({ tasks }) => tasks.length > 0);
   const addTask = (): void => openNewTask(getEventSlot(currentEvent));
   return (

@@ -58,7 +58,8 @@ export function DragScrollView({
   const [session, setSession] = useState<DragSession>();
   const pendingSession = useRef<Promise<DragSession>>(undefined);
   const heights = useRef({ viewport: 0, content: 0 });
-  const { onContentSizeChange, onScrollBeginDrag } = useInitialScroll({
+  const onScrollBeginDrag = useInitialScroll({
+    date: day.date,
     scrollRef,
     isContentPartial,
     measureTarget: () =>
@@ -70,6 +71,15 @@ export function DragScrollView({
   useLayoutEffect(() => {
     dayRef.current = day;
   }, [day]);
+
+  // A change of date unmounts the dragged handle, which then reports no end.
+  useLayoutEffect(
+    () => () => {
+      pendingSession.current = undefined;
+      setSession(undefined);
+    },
+    [day.date],
+  );
 
   const controller = useMemo<DragController>(() => {
     async function createSession(plannedTask: PlannedTask): Promise<DragSession> {
@@ -140,10 +150,7 @@ export function DragScrollView({
           ref={scrollRef}
           onScroll={handleScroll}
           onLayout={({ nativeEvent }) => (heights.current.viewport = nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => {
-            heights.current.content = height;
-            void onContentSizeChange();
-          }}
+          onContentSizeChange={(_width, height) => (heights.current.content = height)}
           onScrollBeginDrag={onScrollBeginDrag}
         >
           <View
