@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { bindPauseMarks } from '../../core/quran/bindPauseMarks';
 import { QURAN_FONT } from '../theme/typography';
+import { LanguageView } from './LanguageView';
 import { Text, type TextProps } from './Text';
 
 interface ArabicTextProps extends Pick<TextProps, 'color' | 'numberOfLines' | 'selectable'> {
@@ -14,10 +15,11 @@ interface ArabicTextProps extends Pick<TextProps, 'color' | 'numberOfLines' | 's
 export function ArabicText({
   fontSize = QURAN_FONT.size,
   isCentered = false,
+  children,
   ...props
 }: ArabicTextProps): ReactElement {
   return (
-    <View style={{ direction: 'rtl' }}>
+    <LanguageView language="ar">
       <Text
         {...props}
         accessibilityLanguage="ar"
@@ -28,7 +30,9 @@ export function ArabicText({
           lineHeight: Math.round(fontSize * QURAN_FONT.lineHeightFactor),
           writingDirection: 'rtl',
         }}
-      />
-    </View>
+      >
+        {bindPauseMarks(children)}
+      </Text>
+    </LanguageView>
   );
 }

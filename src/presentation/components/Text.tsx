@@ -21,6 +21,8 @@ export interface TextProps extends NativeTextProps {
   align?: 'start' | 'center' | 'end';
   /** Gives digits equal widths, for times and counters. */
   isTabular?: boolean;
+  /** The user's own words, which take their direction from their first letter. */
+  isUserText?: boolean;
 }
 
 /** All interface text. Use `className` for layout only. */
@@ -30,6 +32,7 @@ export function Text({
   weight = TEXT_VARIANTS[variant].weight,
   align = 'start',
   isTabular = false,
+  isUserText = false,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -48,8 +51,8 @@ export function Text({
           fontSize,
           lineHeight: Math.round(lineHeight * LINE_HEIGHT_FACTORS[language]),
           textAlign: align,
-          writingDirection: isRtl ? 'rtl' : 'ltr',
         },
+        !isUserText && { writingDirection: isRtl ? 'rtl' : 'ltr' },
         isTabular && { fontVariant: ['tabular-nums'] },
         // Letter spacing would break the joins between Arabic letters.
         variant === 'sectionLabel' && !isRtl && { letterSpacing: 0.7, textTransform: 'uppercase' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { LanguageView } from '../../components/LanguageView';
 import { Text, type TextProps } from '../../components/Text';
 import { LanguageContext } from '../../hooks/useFormatters';
 
@@ -8,9 +8,9 @@ import { LanguageContext } from '../../hooks/useFormatters';
 export function LatinText(props: TextProps): ReactElement {
   return (
     <LanguageContext value="en">
-      <View style={{ direction: 'ltr' }}>
-        <Text accessibilityLanguage="en" style={{ textAlign: 'auto' }} {...props} />
-      </View>
+      <LanguageView language="en">
+        <Text accessibilityLanguage="en" {...props} />
+      </LanguageView>
     </LanguageContext>
   );
 }

@@ -6,11 +6,11 @@ import { createExcerpt } from '../../../core/quran/createExcerpt';
 import { hasArabicScript } from '../../../core/quran/splitSearchWords';
 import { loadSurah } from '../../../data/content/loadSurah';
 import { formatPosition } from '../../../domain/quran/formatSurahName';
+import { ArabicText } from '../../components/ArabicText';
 import { Badge } from '../../components/Badge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { AyahArabicText } from './AyahArabicText';
 import { TranslationText } from './TranslationText';
 import { useOpenReader } from './useOpenReader';
 
@@ -37,10 +37,9 @@ export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElem
     >
       <Badge label={formatPosition({ surah, ayah }, language)} />
       {(isExcerpt || hasArabicScript(query)) && (
-        <AyahArabicText
-          fontSize={TEXT_VARIANTS.headline.fontSize}
-          text={isExcerpt ? createExcerpt(arabic, EXCERPT_WORD_COUNTS.arabic) : arabic}
-        />
+        <ArabicText fontSize={TEXT_VARIANTS.headline.fontSize}>
+          {isExcerpt ? createExcerpt(arabic, EXCERPT_WORD_COUNTS.arabic) : arabic}
+        </ArabicText>
       )}
       {translation !== '' && (
         <TranslationText

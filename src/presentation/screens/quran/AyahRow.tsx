@@ -8,12 +8,12 @@ import {
 } from '../../../core/quran/ayahReference';
 import type { AyahText } from '../../../data/content/loadSurah';
 import { loadQuranMetadata } from '../../../data/content/quranMetadata';
+import { ArabicText } from '../../components/ArabicText';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { QURAN_FONT } from '../../theme/typography';
 import { AyahActions } from './AyahActions';
-import { AyahArabicText } from './AyahArabicText';
 import { TranslationText } from './TranslationText';
 
 interface AyahRowProps extends AyahReference, AyahText {
@@ -61,7 +61,7 @@ export const AyahRow = memo(function AyahRow({
           )}
           <AyahActions reference={reference} isMarked={isMarked} />
         </View>
-        <AyahArabicText fontSize={Math.round(QURAN_FONT.size * textScale)} text={arabic} />
+        <ArabicText fontSize={Math.round(QURAN_FONT.size * textScale)}>{arabic}</ArabicText>
         {translation !== '' && <TranslationText text={translation} scale={textScale} />}
       </View>
     </View>

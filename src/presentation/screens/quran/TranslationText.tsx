@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { splitHighlights } from '../../../core/quran/splitHighlights';
+import { LanguageView } from '../../components/LanguageView';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../hooks/useSettings';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
-import { LanguageView } from './LanguageView';
 
 const SCRIPT_STYLES = {
   en: { direction: 'ltr', fonts: FONT_FAMILIES.en, sizeFactor: 1, lineHeightFactor: 1.55 },

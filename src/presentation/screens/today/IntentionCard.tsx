@@ -32,7 +32,9 @@ export function IntentionCard(): ReactElement {
           <Text variant="sectionLabel" color="accent">
             {t('today.intention.title')}
           </Text>
-          <Text color={text ? 'text' : 'textSecondary'}>{visibleText}</Text>
+          <Text isUserText color={text ? 'text' : 'textSecondary'}>
+            {visibleText}
+          </Text>
         </View>
       </Pressable>
       {draft && <IntentionSheet {...draft} onClose={() => setDraft(undefined)} />}
