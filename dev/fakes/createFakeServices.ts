@@ -3,6 +3,11 @@ import { createReminderStore } from '../../src/domain/reminders/createReminderSt
 import type { Services } from '../../src/domain/services/Services';
 import type { PreviewParameters } from '../PreviewParameters';
 import { createFakeAudioPlayer, type FakeAudioPlayer } from './createFakeAudioPlayer';
+import {
+  createFakeBackupFileService,
+  type FakeBackupFileService,
+} from './createFakeBackupFileService';
+import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import {
   createFakeDeviceAuthenticator,
@@ -18,11 +23,14 @@ import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './createFakeScreenPrivacy';
 import type { FakeStorage } from './createFakeStorage';
+import { createFakeWidgetUpdater, type FakeWidgetUpdater } from './createFakeWidgetUpdater';
 import { simulateDelivery } from './simulateDelivery';
 
 export interface FakeServices extends Services {
   storage: FakeStorage;
   audioPlayer: FakeAudioPlayer;
+  backupFileService: FakeBackupFileService;
+  billing: FakeBilling;
   clock: FakeClock;
   deviceAuthenticator: FakeDeviceAuthenticator;
   deviceLocale: FakeDeviceLocale;
@@ -32,6 +40,7 @@ export interface FakeServices extends Services {
   layoutDirection: FakeLayoutDirection;
   scheduler: FakeScheduler;
   screenPrivacy: FakeScreenPrivacy;
+  widgetUpdater: FakeWidgetUpdater;
 }
 
 /** The services of the preview and of the tests. */
@@ -45,6 +54,8 @@ export function createFakeServices(
     repository: createRepository(storage),
     reminderStore: createReminderStore(),
     audioPlayer: createFakeAudioPlayer(parameters),
+    backupFileService: createFakeBackupFileService(parameters),
+    billing: createFakeBilling(parameters),
     clock,
     deviceAuthenticator: createFakeDeviceAuthenticator(parameters),
     deviceLocale: createFakeDeviceLocale(parameters),
@@ -58,6 +69,7 @@ export function createFakeServices(
       simulateDelivery(services, notification),
     ),
     screenPrivacy: createFakeScreenPrivacy(parameters),
+    widgetUpdater: createFakeWidgetUpdater(),
   };
   return services;
 }

@@ -2,6 +2,8 @@ import { createRepository } from '../data/storage/createRepository';
 import { createReminderStore } from '../domain/reminders/createReminderStore';
 import type { Services } from '../domain/services/Services';
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
+import { createNativeBackupFileService } from './createNativeBackupFileService';
+import { createNativeBilling } from './createNativeBilling';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDeviceAuthenticator } from './createNativeDeviceAuthenticator';
 import { createNativeDeviceLocale } from './createNativeDeviceLocale';
@@ -14,6 +16,7 @@ import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeScheduler } from './createNativeScheduler';
 import { createNativeScreenPrivacy } from './createNativeScreenPrivacy';
 import { createNativeStorage } from './createNativeStorage';
+import { createNativeWidgetUpdater } from './createNativeWidgetUpdater';
 
 export function createNativeServices(): Services {
   const deviceLocale = createNativeDeviceLocale();
@@ -21,6 +24,8 @@ export function createNativeServices(): Services {
     repository: createRepository(createNativeStorage()),
     reminderStore: createReminderStore(),
     audioPlayer: createNativeAudioPlayer(),
+    backupFileService: createNativeBackupFileService(),
+    billing: createNativeBilling(),
     clock: createNativeClock(),
     deviceAuthenticator: createNativeDeviceAuthenticator(),
     deviceLocale,
@@ -32,5 +37,6 @@ export function createNativeServices(): Services {
     locationProvider: createNativeLocationProvider(),
     scheduler: createNativeScheduler(deviceLocale),
     screenPrivacy: createNativeScreenPrivacy(),
+    widgetUpdater: createNativeWidgetUpdater(),
   };
 }
