@@ -30,12 +30,10 @@ const file = { uri: 'file:///cache/a.mp3', name: 'Adhan.mp3', sizeBytes: 1234 };
 beforeEach(() => void mockOperations.splice(0));
 
 it('returns the cached copy with its measured size', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
+  });
   expect(await fileService.pickFile('audio/*')).toEqual(file);
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: 'audio/*', copyToCacheDirectory: true });
 });
