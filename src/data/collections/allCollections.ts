@@ -1,5 +1,6 @@
 import type { AnyCollection } from '../storage/Collection';
 import * as adhkar from './adhkar';
+import * as backup from './backup';
 import * as habits from './habits';
 import * as journal from './journal';
 import * as pause from './pause';
@@ -15,6 +16,7 @@ import * as zakat from './zakat';
 /** Every export of the files in this directory. Start-up, backup and erase iterate over it. */
 export const ALL_COLLECTIONS: readonly AnyCollection[] = Object.values({
   ...adhkar,
+  ...backup,
   ...habits,
   ...journal,
   ...pause,

@@ -1,4 +1,5 @@
-import type { Collection } from './Collection';
+import type { Collection, ParsedValue } from './Collection';
+import type { DocumentPatch, SlotContent } from './slots';
 
 export type StorageIssue = 'READ_FAILED' | 'CORRUPT' | 'WRITE_FAILED' | 'NEWER_VERSION';
 
@@ -9,11 +10,11 @@ export interface RepositorySnapshot {
   issues: Readonly<Record<string, StorageIssue>>;
 }
 
-export interface Repository {
+export interface ValueAccess {
   /** Reads a value into the cache, once. Rejects if the read fails. */
   load<Value>(collection: Collection<Value>, partition?: string): Promise<Value>;
-  /** Like `load`, but leaves the cache unchanged. For scans over many partitions. */
-  read<Value>(collection: Collection<Value>, partition?: string): Promise<Value>;
+  /** Like `read`, and also tells whether invalid parts of the stored value were left out. */
+  readParsed<Value>(collection: Collection<Value>, partition: string): Promise<ParsedValue<Value>>;
   /**
    * Replaces a value and starts writing it. The change is synchronous on a loaded partition. On
    * any other it awaits the read first, and rejects if that fails. `flush` awaits the write.
@@ -32,4 +33,17 @@ export interface Repository {
   getSnapshot(): RepositorySnapshot;
   /** Calls `listener` after each change of the snapshot. Returns a function that unsubscribes. */
   subscribe(listener: () => void): () => void;
+}
+
+/** While `replaceData`, `restorePreviousData` or `eraseAll` runs, other calls wait for its result. */
+export interface Repository extends ValueAccess {
+  /** Like `load`, but leaves the cache unchanged. For scans over many partitions. */
+  read<Value>(collection: Collection<Value>, partition?: string): Promise<Value>;
+  /** Atomically replaces all but the device-only values. The replaced values become the previous data. */
+  replaceData(content: SlotContent, patch: DocumentPatch): Promise<void>;
+  hasPreviousData(): Promise<boolean>;
+  /** Atomically swaps the current and the previous data. */
+  restorePreviousData(patch: DocumentPatch): Promise<void>;
+  /** Removes every key, and drops changes that are not stored yet. */
+  eraseAll(): Promise<void>;
 }

@@ -9,6 +9,8 @@ export interface WriteQueue {
   enqueue(key: string, write: Write): void;
   /** Retries failed writes and waits for all writes. Rejects if one fails. */
   flush(): Promise<void>;
+  /** Drops the waiting and failed writes, and waits for the running ones. */
+  discard(): Promise<void>;
 }
 
 /** Runs the writes of each key in order, and retries a failed write until it succeeds. */
@@ -49,6 +51,11 @@ export function createWriteQueue(onResult: (key: string, hasFailed: boolean) => 
     enqueue(key, write) {
       pendingWrites.set(key, write);
       void startDrain(key);
+    },
+    async discard() {
+      pendingWrites.clear();
+      clearTimeout(retryTimer);
+      await Promise.all(runningDrains.values());
     },
     async flush() {
       if ((await drainAllKeys()).includes(false)) {

@@ -4,21 +4,24 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Migration } from './migrations';
 import { parseJson } from './parseJson';
 import { StorageError } from './StorageError';
-import { KEY_PREFIX, METADATA_KEY, SLOTS } from './storageKeys';
+import { getSlotPrefix, METADATA_KEY, SLOTS } from './storageKeys';
 
 // The version is checked on its own, because a newer app can have changed the other fields.
 const versionSchema = z.object({ schemaVersion: z.int().min(1) });
-const metadataSchema = versionSchema.extend({ activeSlot: z.enum(SLOTS) });
+const metadataSchema = versionSchema.extend({
+  activeSlot: z.enum(SLOTS),
+  /** True while the inactive slot holds the complete data that the last slot switch replaced. */
+  hasPreviousData: z.boolean().default(false),
+});
 
 export type Metadata = z.infer<typeof metadataSchema>;
 
 /** Metadata for a new installation, or for one whose metadata is corrupt. */
 async function inferMetadata(storage: KeyValueStorage, schemaVersion: number): Promise<Metadata> {
   const keys = await storage.getAllKeys();
-  const usedSlot = SLOTS.find((slot) =>
-    keys.some((key) => key.startsWith(`${KEY_PREFIX}${slot}/`)),
-  );
-  return { schemaVersion, activeSlot: usedSlot ?? 'a' };
+  const usedSlots = SLOTS.filter((slot) => keys.some((key) => key.startsWith(getSlotPrefix(slot))));
+  // With two used slots the active one is unknown, so the other one stays reachable.
+  return { schemaVersion, activeSlot: usedSlots[0] ?? 'a', hasPreviousData: usedSlots.length > 1 };
 }
 
 export function writeMetadata(storage: KeyValueStorage, metadata: Metadata): Promise<void> {

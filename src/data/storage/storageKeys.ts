@@ -5,6 +5,7 @@ export type Slot = (typeof SLOTS)[number];
 
 export const KEY_PREFIX = 'bayn/';
 export const METADATA_KEY = `${KEY_PREFIX}metadata`;
+export const DEVICE_KEY_PREFIX = `${KEY_PREFIX}device/`;
 export const RECOVERY_KEY_PREFIX = `${KEY_PREFIX}recovery/`;
 
 type KeyedCollection = Pick<Collection<unknown>, 'name' | 'isDeviceOnly'>;
@@ -14,7 +15,11 @@ export function getCacheKey(collection: KeyedCollection, partition: string): str
   return `${collection.name}/${partition}`;
 }
 
+export function getSlotPrefix(slot: Slot): string {
+  return `${KEY_PREFIX}${slot}/`;
+}
+
 export function getStorageKey(slot: Slot, collection: KeyedCollection, partition: string): string {
-  const scope = collection.isDeviceOnly ? 'device' : slot;
-  return `${KEY_PREFIX}${scope}/${getCacheKey(collection, partition)}`;
+  const prefix = collection.isDeviceOnly ? DEVICE_KEY_PREFIX : getSlotPrefix(slot);
+  return `${prefix}${getCacheKey(collection, partition)}`;
 }

@@ -1,4 +1,9 @@
 import type { BackupRouteParams } from '../../presentation/screens/backup/routeParams';
 import type { RouteTable } from '../RouteTable';
 
-export const BACKUP_ROUTES: RouteTable<BackupRouteParams> = {};
+export const BACKUP_ROUTES: RouteTable<BackupRouteParams> = {
+  Backup: {
+    path: 'backup',
+    getComponent: () => require('../../presentation/screens/backup/BackupScreen').BackupScreen,
+  },
+};

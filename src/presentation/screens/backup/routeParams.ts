@@ -1,1 +1,1 @@
-export type BackupRouteParams = Record<never, never>;
+export type BackupRouteParams = { Backup: undefined };

@@ -1,1 +1,1 @@
-export type PrivacyRouteParams = Record<never, never>;
+export type PrivacyRouteParams = { Privacy: undefined };
