@@ -1,8 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { BackupFileService } from '../domain/services/BackupFileService';
+import { createNativeFileService } from './createNativeFileService';
 
 const EXPORT_DIRECTORY = 'BackupExport';
 /** The directory into which expo-document-picker copies, on both platforms. */
@@ -12,11 +12,8 @@ export function createNativeBackupFileService(): BackupFileService {
   return {
     async pickFile() {
       // Any type is accepted, because a renamed backup loses its JSON media type.
-      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-      const asset = assets?.[0];
-      if (!asset) return null;
-      const file = new File(asset.uri);
-      return { sizeBytes: file.size, readText: () => file.text() };
+      const file = await createNativeFileService().pickFile('*/*');
+      return file && { sizeBytes: file.sizeBytes, readText: () => new File(file.uri).text() };
     },
     async shareFile(fileName, text) {
       const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
