@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleEntries } from '../../../../dev/samples/createSampleEntries';
 import { createFakeStorage } from '../../../../dev/fakes/createFakeStorage';
