@@ -9,6 +9,7 @@ import { PortalHost } from '../presentation/components/Portal';
 import { SnackbarHost } from '../presentation/components/Snackbar';
 import { useFormatters } from '../presentation/hooks/useFormatters';
 import { useHasStorageIssue } from '../presentation/hooks/useHasStorageIssue';
+import { useLibraryPreload } from '../presentation/hooks/useLibraryPreload';
 import { AlarmOverlay } from '../presentation/screens/alarm/AlarmOverlay';
 import { NewerVersionScreen } from '../presentation/screens/NewerVersionScreen';
 import { useTheme } from '../presentation/theme/ThemeProvider';
@@ -18,6 +19,7 @@ import { RootNavigator } from './RootNavigator';
 function AppContent(): ReactElement {
   const { t, language } = useFormatters();
   const { colorScheme, colors } = useTheme();
+  useLibraryPreload();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

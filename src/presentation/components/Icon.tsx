@@ -1,5 +1,5 @@
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 
 import { isRtlLanguage } from '../../core/i18n/languages';
 import { useLanguage } from '../hooks/useFormatters';
@@ -22,7 +22,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. Left and right glyphs mirror in RTL. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 16,
   color = 'text',
@@ -43,4 +43,4 @@ export function Icon({
       style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}
     />
   );
-}
+});

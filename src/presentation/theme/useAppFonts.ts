@@ -20,7 +20,8 @@ export function useAppFonts(): boolean {
     IBMPlexSansArabic_600SemiBold,
     IBMPlexSansArabic_700Bold,
     AmiriQuran_400Regular,
-    ...FontAwesome6.font,
+    ...FontAwesome6.StyledIconSet('solid').font,
+    ...FontAwesome6.StyledIconSet('regular').font,
   });
   return isLoaded || error !== null;
 }
