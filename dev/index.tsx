@@ -10,6 +10,7 @@ import { createPreviewStorage } from './createPreviewStorage';
 import { BrowserDateTimePicker } from './fakes/BrowserDateTimePicker';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { createFakeStorage, type FakeStorage } from './fakes/createFakeStorage';
+import { simulateFontScale } from './fakes/simulateFontScale';
 import type { PreviewParameters } from './PreviewParameters';
 
 declare global {
@@ -54,6 +55,7 @@ function renderPreview(parameters: PreviewParameters, storage: FakeStorage): voi
 }
 
 const parameters = readParameters();
+if (parameters.fontScale) simulateFontScale(Number(parameters.fontScale));
 if (parameters.start === 'manual') {
   globalThis.seedPreview = (entriesJson) => {
     const storage = createFakeStorage(new Map<string, string>(JSON.parse(entriesJson)));

@@ -14,6 +14,11 @@ export default defineConfig(previewConfig, {
     { name: 'ar-390', use: { viewport: PHONE }, metadata: { language: 'ar' } },
     { name: 'en-320', use: { viewport: SMALL_PHONE }, metadata: { language: 'en' } },
     { name: 'ar-320', use: { viewport: SMALL_PHONE }, metadata: { language: 'ar' } },
+    {
+      name: 'en-large-text',
+      use: { viewport: PHONE },
+      metadata: { language: 'en', parameters: { fontScale: '2' } },
+    },
     { name: 'en-tablet', use: { viewport: TABLET }, metadata: { language: 'en' } },
   ],
 });
