@@ -21,14 +21,14 @@ export const backup = {
   import: {
     section: 'Restore',
     action: 'Import a backup',
-    subtitle: 'See what it holds before anything changes',
+    subtitle: 'See what it holds first',
     checking: 'Checking the file…',
     previewTitle: 'Import this backup?',
     exportDate: 'Exported on {{date}}',
     included: 'Included',
     notIncluded: 'Not included',
     replacesAll:
-      'It replaces the records and settings on this phone. You can bring them back afterwards.',
+      'It replaces the records, journal and settings on this phone. You can bring them back afterwards.',
     keepsJournal:
       'It replaces the records and settings on this phone, except your journal. You can bring them back afterwards.',
     confirm: 'Replace my data',
@@ -51,7 +51,7 @@ export const backup = {
   erase: {
     section: 'Start again',
     action: 'Erase all data',
-    subtitle: 'Removes everything Bayn keeps on this phone',
+    subtitle: 'Removes it from this phone',
     title: 'Erase all data?',
     message:
       'Your records, journal, settings, reminders and Adhan recordings will be removed from this phone. This can’t be undone. Backup files you exported stay where you saved them.',

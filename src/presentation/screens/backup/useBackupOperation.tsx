@@ -26,7 +26,7 @@ export function useBackupOperation(): BackupOperation {
     async runOperation(titleKey, failureKey, operation) {
       let nextRenderMs = 0;
       async function reportProgress(fraction: number): Promise<void> {
-        if (performance.now() < nextRenderMs) return;
+        if (fraction < 1 && performance.now() < nextRenderMs) return;
         setProgress({ titleKey, fraction });
         // Awaiting a promise alone does not let the event loop render.
         await new Promise<void>((resolve) => setTimeout(resolve, 0));
