@@ -1,1 +1,1 @@
-export type SupportRouteParams = Record<never, never>;
+export type SupportRouteParams = { Support: undefined };

@@ -1,1 +1,1 @@
-export type WidgetsRouteParams = Record<never, never>;
+export type WidgetsRouteParams = { Widgets: undefined };

@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { LocatedSettings } from '../../../core/settings/settingsSchema';
+import type { WidgetViewModels } from '../../../core/widgets/WidgetViewModel';
+import { buildWidgetViewModels } from '../../../domain/widgets/buildWidgetViewModels';
+import { LoadingState } from '../../components/LoadingState';
+import { Footnote } from '../../components/Section';
+import { useCurrentMinuteMs } from '../../hooks/useClockValue';
+import { useCurrentEvent } from '../../hooks/useCurrentEvent';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { usePlannerDay } from '../planner/usePlannerDay';
+import { WidgetPreview } from './WidgetPreview';
+
+const PREVIEW_ORDER = ['PrayerTimes', 'IntervalTasks', 'NextPrayer'] as const;
+
+function PreviewList({ viewModels }: { viewModels: WidgetViewModels }): ReactElement {
+  const { t } = useFormatters();
+  return (
+    <View className="gap-3">
+      {PREVIEW_ORDER.map((name) => (
+        <View key={name} className="gap-1">
+          <WidgetPreview viewModel={viewModels[name]} isSmall={name === 'NextPrayer'} />
+          <Footnote>{t(`widgets.names.${name}`)}</Footnote>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function LocatedPreviews({ settings }: { settings: LocatedSettings }): ReactElement {
+  const formatters = useFormatters();
+  const nowMs = useCurrentMinuteMs();
+  const plannerDay = usePlannerDay(useCurrentEvent(settings).date, settings);
+  const viewModels = useMemo(
+    () => plannerDay && buildWidgetViewModels({ settings, formatters }, nowMs, plannerDay),
+    [formatters, nowMs, plannerDay, settings],
+  );
+  return viewModels ? <PreviewList viewModels={viewModels} /> : <LoadingState />;
+}
+
+export function NoLocationPreviews(): ReactElement {
+  const context = { settings: useSettings(), formatters: useFormatters() };
+  return (
+    <PreviewList viewModels={buildWidgetViewModels(context, useCurrentMinuteMs(), undefined)} />
+  );
+}
