@@ -1,11 +1,23 @@
 import { useEffect } from 'react';
 
 import { isRtlLanguage } from '../core/i18n/languages';
+import { recurringTaskCollection, taskCollection } from '../data/collections/planner';
+import { settingsDocument } from '../data/collections/settings';
+import { updateWidgets } from '../domain/widgets/updateWidgets';
 import { useShowSnackbar } from './components/Snackbar';
+import { useDebouncedSync, type SyncTask } from './hooks/useDebouncedSync';
 import { useFormatters } from './hooks/useFormatters';
 import { useHasStorageIssue } from './hooks/useHasStorageIssue';
 import { useServices } from './hooks/useServices';
 import { useReminderSync } from './screens/reminders/useReminderSync';
+
+const WIDGET_SYNC: SyncTask = {
+  // The wrapper defers evaluating the widget modules until after the first paint.
+  run: (services) => updateWidgets(services),
+  collections: [settingsDocument, taskCollection, recurringTaskCollection],
+  // Widgets are out of sight while the app is open, so this can wait for a pause in the input.
+  delayMs: 2000,
+};
 
 /** Today's notice area has the lasting notice. This one reaches the user on any screen. */
 function useStorageFailureSnackbar(issue: 'READ_FAILED' | 'WRITE_FAILED'): void {
@@ -37,5 +49,6 @@ export function AppEffects(): null {
   useStorageFailureSnackbar('WRITE_FAILED');
   useLayoutDirectionSync();
   useReminderSync();
+  useDebouncedSync(WIDGET_SYNC);
   return null;
 }
