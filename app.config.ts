@@ -10,6 +10,7 @@ import { withDebugPermissions } from './plugins/withDebugPermissions';
 import { withNotificationSound } from './plugins/withNotificationSound';
 import { withoutBackup } from './plugins/withoutBackup';
 import { withStorageLimit } from './plugins/withStorageLimit';
+import { withWidgets } from './plugins/withWidgets';
 
 const APPLICATION_ID = 'app.bayn.planner';
 const PRIMARY_COLORS = { light: '#24733A', dark: '#81C784' };
@@ -51,7 +52,7 @@ const REQUIRED_API_REASONS = {
   NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1', '3B52.1'],
   NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
-  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1', '1C8F.1'],
 };
 
 const baseConfig: ExpoConfig = {
@@ -70,6 +71,8 @@ const baseConfig: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Without it, Android 12 limits the compass to about 5 readings a second. It has no prompt.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [...NETWORK_PERMISSIONS, ...UNUSED_PERMISSIONS],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -149,5 +152,6 @@ export default function createConfig(): ExpoConfig {
   config = withStorageLimit(config, { sizeMb: 300 });
   config = withAlarmComponents(config);
   config = withNotificationSound(config, './assets/chime.wav');
+  config = withWidgets(config, { applicationId: APPLICATION_ID });
   return withoutBackup(config);
 }

@@ -13,6 +13,7 @@ import { registerAlarmRoot } from './src/navigation/registerAlarmRoot';
 import { createNativeServices } from './src/platform/createNativeServices';
 import { NativeDateTimePicker } from './src/platform/NativeDateTimePicker';
 import { registerReminderHandlers } from './src/platform/registerReminderHandlers';
+import { registerWidgetHandler } from './src/platform/registerWidgetHandler';
 
 // The screens and the background handlers share these services, and so one repository.
 const services = { ...createNativeServices(), DateTimePicker: NativeDateTimePicker };
@@ -21,3 +22,4 @@ void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services, onReady: hide }));
 registerAlarmRoot(services);
 registerReminderHandlers(services);
+registerWidgetHandler(services);

@@ -12,6 +12,7 @@ const EXPECTED_ANDROID_PERMISSIONS = {
   DETECT_SCREEN_CAPTURE: 'expo-screen-capture, which hides the journal',
   FOREGROUND_SERVICE: 'Adhan playback',
   FOREGROUND_SERVICE_SYSTEM_EXEMPTED: 'Adhan playback',
+  HIGH_SAMPLING_RATE_SENSORS: 'A smooth Qibla compass',
   MODIFY_AUDIO_SETTINGS: 'Adhan playback',
   POST_NOTIFICATIONS: 'Reminders',
   RECEIVE_BOOT_COMPLETED: 'Reminders after a restart',
@@ -135,6 +136,29 @@ describe('Android alarm', () => {
       });
     },
   );
+});
+
+describe('widgets', () => {
+  it('declares three private Android providers with translatable labels', () => {
+    const { receiver = [] } = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
+    expect(
+      receiver.map(({ $ }) => $).filter(($) => $['android:name'].includes('.widget.')),
+    ).toEqual(
+      ['NextPrayer', 'PrayerTimes', 'IntervalTasks'].map((name) => ({
+        'android:name': `.widget.${name}`,
+        'android:exported': 'false',
+        'android:label': `@string/widget_${name.toLowerCase()}_label`,
+      })),
+    );
+  });
+
+  it('has an app group, and neither push notifications nor Live Activities', () => {
+    expect(ios.entitlements['com.apple.security.application-groups']).toEqual([
+      'group.app.bayn.planner',
+    ]);
+    expect(ios.entitlements['aps-environment']).toBeUndefined();
+    expect(ios.infoPlist.NSSupportsLiveActivities).toBeUndefined();
+  });
 });
 
 describe('iOS', () => {

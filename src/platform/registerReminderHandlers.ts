@@ -7,11 +7,11 @@ import { settingsDocument } from '../data/collections/settings';
 import { createFormatters } from '../domain/i18n/createFormatters';
 import { handleReminderAction, postponeAlarm } from '../domain/reminders/handleReminderAction';
 import { replaceAlarmWithNotice } from '../domain/reminders/replaceAlarmWithNotice';
-import { rescheduleReminders } from '../domain/reminders/rescheduleReminders';
 import { runAlarm } from '../domain/reminders/runAlarm';
 import type { Services } from '../domain/services/Services';
 import { CHANNEL_IDS } from './notificationChannels';
 import { parsePayload } from './notificationPayloads';
+import { refreshInBackground } from './refreshInBackground';
 
 /** Started by plugins/android/RescheduleWorker.kt. */
 const RESCHEDULE_TASK_NAME = 'RescheduleReminders';
@@ -24,11 +24,6 @@ async function applyStoredLanguage({ repository, deviceLocale }: Services): Prom
     .load(settingsDocument)
     .catch(() => settingsDocument.defaultValue);
   createFormatters(deviceLocale, settings);
-}
-
-/** Runs on each delivery, and after a boot, an update or a change of time, zone or permission. */
-function refreshInBackground(services: Services): Promise<void> {
-  return rescheduleReminders(services);
 }
 
 async function runAlarmService(services: Services, payload: Notification): Promise<void> {
@@ -103,8 +98,5 @@ export function registerReminderHandlers(services: Services): void {
   notifee.registerForegroundService((payload) =>
     runAlarmService(services, payload).catch(console.error),
   );
-  AppRegistry.registerHeadlessTask(
-    RESCHEDULE_TASK_NAME,
-    () => () => refreshInBackground(services).catch(console.error),
-  );
+  AppRegistry.registerHeadlessTask(RESCHEDULE_TASK_NAME, () => () => refreshInBackground(services));
 }

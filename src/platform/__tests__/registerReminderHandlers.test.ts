@@ -49,6 +49,12 @@ it.each([
   expect(scheduler.pending.size > 0).toBe(expected);
 });
 
+it.each(['DELIVERED', 'ACTION_PRESS'] as const)('updates the widgets on %s', async (eventName) => {
+  const { widgetUpdater } = registerHandlers();
+  await sendEvent(EventType[eventName], { pressAction: { id: 'PRAYED' } });
+  expect(widgetUpdater.updateCount).toBe(1);
+});
+
 it('stores the prayer log on Prayed', async () => {
   const { storage } = registerHandlers();
   await sendEvent(EventType.ACTION_PRESS, { pressAction: { id: 'PRAYED' } });

@@ -12,6 +12,10 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));
 // The substitutions with which expo-widgets bundles @expo/ui for the widget extension.
 jest.mock('expo', () => require('../../../../node_modules/expo-widgets/bundle/expo-stub'));
+jest.mock('react-native', () =>
+  require('../../../../node_modules/expo-widgets/bundle/react-native-stub'),
+);
+jest.mock('react-native/Libraries/Components/TextInput/TextInputState', () => ({}));
 jest.mock('react', () => require('../../../../node_modules/expo-widgets/bundle/react-stub'));
 jest.mock('nativewind/jsx-runtime', () =>
   require('../../../../node_modules/expo-widgets/bundle/jsx-runtime-stub'),
