@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
   withInfoPlist,
-  withPlugins,
   withStringsXml,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -92,23 +91,29 @@ const withoutLiveActivities: ConfigPlugin = (config) =>
   });
 
 /** Declares the home-screen widgets on both platforms, with picker texts in each language. */
-export const withWidgets: ConfigPlugin<{ applicationId: string }> = (config, { applicationId }) =>
-  withPlugins(addPickerTexts(addPickerTexts(config, 'en', englishTexts), 'ar', arabicTexts), [
-    withDefaultAndroidStrings,
-    // Mods run in reverse order, so this one precedes the plugin whose keys it removes.
-    withoutLiveActivities,
-    ['react-native-android-widget', { widgets: WIDGET_NAMES.map(createAndroidWidget) }],
-    [
-      'expo-widgets',
-      {
-        bundleIdentifier: `${applicationId}.widgets`,
-        groupIdentifier: `group.${applicationId}`,
-        widgets: WIDGET_NAMES.map((name) => ({
-          name,
-          displayName: englishTexts.names[name],
-          description: englishTexts.descriptions[name],
-          ios: { supportedFamilies: SIZES[name].supportedFamilies, contentMarginsDisabled: true },
-        })),
-      },
+export const withWidgets: ConfigPlugin<{ applicationId: string }> = (config, { applicationId }) => {
+  const iosOptions = {
+    bundleIdentifier: `${applicationId}.widgets`,
+    groupIdentifier: `group.${applicationId}`,
+    widgets: WIDGET_NAMES.map((name) => ({
+      name,
+      displayName: englishTexts.names[name],
+      description: englishTexts.descriptions[name],
+      ios: { supportedFamilies: SIZES[name].supportedFamilies, contentMarginsDisabled: true },
+    })),
+  };
+  const localizedConfig = addPickerTexts(
+    addPickerTexts(config, 'en', englishTexts),
+    'ar',
+    arabicTexts,
+  );
+  return {
+    // Mods run in reverse order of registration, so these run after those of `plugins`.
+    ...withoutLiveActivities(withDefaultAndroidStrings(localizedConfig)),
+    plugins: [
+      ...(config.plugins ?? []),
+      ['react-native-android-widget', { widgets: WIDGET_NAMES.map(createAndroidWidget) }],
+      ['expo-widgets', iosOptions],
     ],
-  ]);
+  };
+};
