@@ -10,7 +10,7 @@ import { useCurrentMinuteMs } from '../../hooks/useClockValue';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
-import { usePlannerDay } from '../planner/usePlannerDay';
+import { usePlannerDays } from '../planner/usePlannerDays';
 import { WidgetPreview } from './WidgetPreview';
 
 const PREVIEW_ORDER = ['PrayerTimes', 'IntervalTasks', 'NextPrayer'] as const;
@@ -32,7 +32,8 @@ function PreviewList({ viewModels }: { viewModels: WidgetViewModels }): ReactEle
 export function LocatedPreviews({ settings }: { settings: LocatedSettings }): ReactElement {
   const formatters = useFormatters();
   const nowMs = useCurrentMinuteMs();
-  const plannerDay = usePlannerDay(useCurrentEvent(settings).date, settings);
+  const { date } = useCurrentEvent(settings);
+  const plannerDay = usePlannerDays({ start: date, end: date }, settings)?.[0];
   const viewModels = useMemo(
     () => plannerDay && buildWidgetViewModels({ settings, formatters }, nowMs, plannerDay),
     [formatters, nowMs, plannerDay, settings],
