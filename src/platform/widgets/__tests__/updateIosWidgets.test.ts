@@ -32,7 +32,7 @@ const IOS_17_ENVIRONMENT: Partial<WidgetEnvironment> = {
 
 const extensionGlobals = {
   ...require('../../../../node_modules/expo-widgets/bundle/jsx-runtime-stub'),
-  ...require('../../../../node_modules/expo-widgets/bundle/ui-globals'),
+  ...require('../../../../node_modules/expo-widgets/bundle/ui-globals.ts'),
 };
 
 /** Calls each component until only native views remain. */
