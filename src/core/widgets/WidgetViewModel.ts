@@ -38,7 +38,7 @@ export interface WidgetViewModel {
   headlinePeriod: string;
   times: WidgetTime[];
   tasks: WidgetTask[];
-  /** Text at the bottom, which can wrap. */
+  /** The last text, which can wrap. */
   message: string;
 }
 

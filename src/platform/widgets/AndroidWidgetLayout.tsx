@@ -162,7 +162,7 @@ export function AndroidWidgetLayout({
         </Row>
       )}
       {tasks.length > 0 && <TaskList viewModel={viewModel} height={height} />}
-      <FlexWidget style={{ flex: 1, height: 0 }} />
+      {headline !== '' && <FlexWidget style={{ flex: 1, height: 0 }} />}
       {times.length > 0 && <TimeStrip viewModel={viewModel} />}
       {message !== '' && (
         <Label

@@ -136,7 +136,7 @@ export function IosWidgetLayout(
       spacing={0}
       modifiers={[
         padding({ all: 14 }),
-        frame({ maxWidth: Infinity, maxHeight: Infinity }),
+        frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'top' }),
         hasContainer ? containerBackground(gradient, 'widget') : background(gradient),
         widgetURL(props.url),
         accessibilityElement('ignore'),
@@ -151,7 +151,7 @@ export function IosWidgetLayout(
           {renderText(rows.overflowLabel, 12, palette.textSecondary)}
         </VStack>
       )}
-      <Spacer minLength={0} />
+      {props.headline !== '' && <Spacer minLength={0} />}
       {timeColumns.length > 0 && renderRow(timeColumns, 0)}
       {props.message !== '' && (
         <Text
