@@ -8,6 +8,10 @@ test('acceptance check 11: every tab and More screen works with the network off'
   await openApp(page, '', { sample: 'week' });
   await page.getByRole('timer').waitFor();
   await page.waitForLoadState('networkidle');
+  // The browser requests the tab's icon on each change of the URL, unless the icon is inline.
+  await page.evaluate(() =>
+    document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'),
+  );
   await context.setOffline(true);
 
   for (const step of OFFLINE_STEPS) {
