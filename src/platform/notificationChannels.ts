@@ -44,7 +44,12 @@ export function registerChannels(): Promise<void> {
     return notifee.setNotificationCategories(
       ACTION_SETS.map((actions) => ({
         id: getCategoryId(actions),
-        actions: actions.map((action) => ({ id: action, title: getActionTitle(action) })),
+        actions: actions.map((action) => ({
+          id: action,
+          title: getActionTitle(action),
+          // A background action does not start React Native, and a snooze cannot wait for a launch.
+          foreground: action === 'SNOOZE',
+        })),
       })),
     );
   }

@@ -64,7 +64,10 @@ function createAlertOptions(
     ...alarmOptions,
     asForegroundService: true,
     autoCancel: false,
-    ...(hasFullScreen && { fullScreenAction: { id: 'alarm', launchActivity: ALARM_ACTIVITY } }),
+    // The service holds no wake lock, so only a lit screen keeps the CPU on until playback starts.
+    ...(hasFullScreen
+      ? { fullScreenAction: { id: 'alarm', launchActivity: ALARM_ACTIVITY } }
+      : { lightUpScreen: true }),
   };
 }
 

@@ -130,10 +130,10 @@ if (Platform.OS === 'android') {
     ]);
   });
 
-  it('keeps the service without the full-screen permission', async () => {
+  it('keeps the service and lights the screen without the full-screen permission', async () => {
     setPermissions({ fullScreenIntent: 0 });
     expect(await schedule(adhan)).toEqual([
-      createCall(adhan, serviceOptions, AlarmType.SET_ALARM_CLOCK),
+      createCall(adhan, { ...serviceOptions, lightUpScreen: true }, AlarmType.SET_ALARM_CLOCK),
     ]);
   });
 
@@ -204,14 +204,14 @@ if (Platform.OS === 'android') {
     expect(await schedule(gentle)).toEqual([[{ ...createCommonPayload(gentle), ios }, trigger]]);
   });
 
-  it("registers the Adhan's actions", async () => {
+  it("registers the Adhan's actions, of which only Snooze opens the app", async () => {
     await schedule();
     expect(jest.mocked(notifee.setNotificationCategories).mock.calls[0]?.[0]).toContainEqual({
       id: 'STOP-SNOOZE-PRAYED',
       actions: [
-        { id: 'STOP', title: 'Stop' },
-        { id: 'SNOOZE', title: 'Snooze 5 min' },
-        { id: 'PRAYED', title: 'Prayed' },
+        { id: 'STOP', title: 'Stop', foreground: false },
+        { id: 'SNOOZE', title: 'Snooze 5 min', foreground: true },
+        { id: 'PRAYED', title: 'Prayed', foreground: false },
       ],
     });
   });
