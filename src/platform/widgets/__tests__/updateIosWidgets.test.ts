@@ -17,6 +17,7 @@ jest.mock('react-native', () =>
 );
 jest.mock('react-native/Libraries/Components/TextInput/TextInputState', () => ({}));
 jest.mock('react', () => require('../../../../node_modules/expo-widgets/bundle/react-stub'));
+jest.mock('react-native-css-interop/jsx-runtime', () => require('react/jsx-runtime'));
 jest.mock('react/jsx-runtime', () =>
   require('../../../../node_modules/expo-widgets/bundle/jsx-runtime-stub'),
 );

@@ -9,7 +9,7 @@ const TASK_ROW_COUNT = 4;
 
 function TimeStrip({ times, palette }: WidgetViewModel): ReactElement {
   return (
-    <View className="flex-row">
+    <View className="-mx-1.5 flex-row">
       {times.map(({ name, digits, isNext }) => (
         <View
           key={name}
