@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { getRowLabel } from './ListRow';
@@ -13,17 +14,18 @@ interface FeatureTileProps {
   onPress: () => void;
 }
 
-/** One cell of the grid on the More tab. */
+/** One cell of the grid on the More tab. With large text it is a full-width row. */
 export function FeatureTile({ icon, title, subtitle, onPress }: FeatureTileProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <Pressable
       role="button"
       aria-label={getRowLabel({ title, subtitle })}
       onPress={() => onPress()}
-      className="grow basis-0 gap-3 rounded-card border border-border bg-surface p-4 active:bg-surface-muted"
+      className={`gap-3 rounded-card border border-border bg-surface p-4 active:bg-surface-muted ${isCompact ? 'flex-row items-center' : 'grow basis-0'}`}
     >
       <IconTile icon={icon} />
-      <View>
+      <View className="shrink">
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}

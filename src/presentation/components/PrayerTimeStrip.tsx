@@ -6,7 +6,7 @@ import { TIME_NAMES, type TimeName } from '../../core/prayer/prayerNames';
 import type { LocatedSettings } from '../../core/settings/settingsSchema';
 import type { IsoDate } from '../../core/time/isoDate';
 import { useFormatters } from '../hooks/useFormatters';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '../hooks/useIsCompactLayout';
 import { CheckCircle } from './CheckCircle';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,6 +36,7 @@ function TimeCell({
   mark,
 }: TimeCellProps): ReactElement {
   const { t, formatTime, formatTimeParts, formatTimeName } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const name = formatTimeName(timeName, date);
   const { digits, period } = formatTimeParts(instantMs);
   const label = `${name} ${formatTime(instantMs)}${isEstimated ? `, ${t('today.estimated')}` : ''}`;
@@ -53,7 +54,11 @@ function TimeCell({
       <Text variant="small" color={secondaryColor}>
         {isEstimated ? `${name}*` : name}
       </Text>
-      <Text variant="time" color={isCurrent ? 'primary' : 'text'} isTabular>
+      <Text
+        variant={isNarrow ? 'timeSmall' : 'time'}
+        color={isCurrent ? 'primary' : 'text'}
+        isTabular
+      >
         {digits}
       </Text>
       {period && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +16,12 @@ interface TabHeaderProps {
 export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 py-2">
-      <Text role="heading" variant="tabTitle" maxFontSizeMultiplier={1.3} className="flex-1">
+      <Text
+        role="heading"
+        variant="tabTitle"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        className="flex-1"
+      >
         {title}
       </Text>
       {actions}
@@ -46,11 +52,21 @@ export function ScreenHeader({
         onPress={onBack ?? navigation.goBack}
       />
       <View className="flex-1">
-        <Text role="heading" variant="screenTitle" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -25,11 +26,20 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom }}>
         <View className="flex-row items-center gap-3 px-4 pb-3 pt-4">
           <View className="flex-1 ps-1">
-            <Text role="heading" variant="screenTitle" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="screenTitle"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              numberOfLines={2}
+            >
               {title}
             </Text>
             {subtitle && (
-              <Text variant="caption" color="textSecondary">
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                color="textSecondary"
+              >
                 {subtitle}
               </Text>
             )}

@@ -11,6 +11,7 @@ export const TEXT_VARIANTS = {
   rowTitle: { fontSize: 16, lineHeight: 22, weight: 'semibold' },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular' },
   time: { fontSize: 14, lineHeight: 20, weight: 'bold' },
+  timeSmall: { fontSize: 12, lineHeight: 18, weight: 'bold' },
   caption: { fontSize: 13, lineHeight: 18, weight: 'regular' },
   sectionLabel: { fontSize: 12, lineHeight: 16, weight: 'bold' },
   small: { fontSize: 11, lineHeight: 16, weight: 'semibold' },
@@ -19,6 +20,8 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers do not scroll, so at full scale they would leave little room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 /** Android cannot select a weight of a font loaded at run time, so each weight is a family. */
 export const FONT_FAMILIES: Record<Language, Record<FontWeight, string>> = {

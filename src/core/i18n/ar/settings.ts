@@ -18,6 +18,7 @@ export const settings: Translation<typeof source> = {
     angles: 'الفجر {{fajrAngle}}° · العشاء {{ishaAngle}}°',
     angleAndInterval: 'الفجر {{fajrAngle}}° · العشاء بعد المغرب بـ{{minutes}} دقيقة',
     ramadanInterval: '{{description}}، أو {{minutes}} في رمضان',
+    seasonal: 'الفجر والعشاء 18° مع تعديل موسمي',
     fajrAngle: 'زاوية الفجر',
     ishaAngle: 'زاوية العشاء',
     names: {

@@ -15,6 +15,7 @@ export const settings = {
     angles: 'Fajr {{fajrAngle}}° · Isha {{ishaAngle}}°',
     angleAndInterval: 'Fajr {{fajrAngle}}° · Isha {{minutes}} min after Maghrib',
     ramadanInterval: '{{description}}, or {{minutes}} in Ramadan',
+    seasonal: 'Fajr and Isha 18°, adjusted by season',
     fajrAngle: 'Fajr angle',
     ishaAngle: 'Isha angle',
     names: {

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import type { Location } from '../../../core/settings/settingsSchema';
+import { loadCityTable } from '../../../data/content/cityTable';
 import type { PositionFailure } from '../../../domain/services/LocationProvider';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -28,6 +29,12 @@ export function LocationPicker({ initialFailure, onSelect }: LocationPickerProps
   const [failure, setFailure] = useState(initialFailure);
   const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false);
   const { isLocating, requestLocation } = useLocationRequest(onSelect, setFailure);
+
+  // Loads the cities while the user reaches for the keyboard, so the first letter is not delayed.
+  useEffect(() => {
+    const idleCallbackId = requestIdleCallback(loadCityTable);
+    return () => cancelIdleCallback(idleCallbackId);
+  }, []);
 
   return (
     <View className="flex-1 gap-3">

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSettings } from '../../hooks/useSettings';
 import { AdhkarTile } from '../adhkar/AdhkarTile';
 import { CalendarRow } from '../calendar/CalendarRow';
@@ -21,13 +22,14 @@ export function MoreScreen(): ReactElement {
   const { t } = useFormatters();
   const navigation = useNavigation();
   const { placeName, method } = useSettings();
+  const tileRowClassName = useIsCompactLayout() ? 'gap-3' : 'flex-row gap-3';
   return (
     <Screen header={<TabHeader title={t('common.tabs.More')} />}>
-      <View className="flex-row gap-3">
+      <View className={tileRowClassName}>
         <QiblaTile />
         <AdhkarTile />
       </View>
-      <View className="flex-row gap-3">
+      <View className={tileRowClassName}>
         <TasbihTile />
         <JournalTile />
       </View>

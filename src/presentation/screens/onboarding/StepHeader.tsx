@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 
 const STEP_COUNT = 3;
 
@@ -34,7 +35,12 @@ export function StepHeader({ step, title, onBack }: StepHeaderProps): ReactEleme
           className="flex-1"
         />
       </View>
-      <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4} className="px-5">
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        className="px-5"
+      >
         {title}
       </Text>
     </View>

@@ -30,6 +30,7 @@ const CUSTOM_ANGLE_FIELDS = [
 ] as const;
 
 export function describeMethod(t: TFunction, settings: MethodSettings): string {
+  if (settings.method === 'MOONSIGHTING_COMMITTEE') return t('settings.method.seasonal');
   const { fajrAngle, ishaAngle, ishaIntervalMinutes } = getMethodAngles(settings);
   if (ishaAngle !== null) return t('settings.method.angles', { fajrAngle, ishaAngle });
   const description = t('settings.method.angleAndInterval', {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListCard } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
@@ -33,37 +34,39 @@ export function SettingsScreen(): ReactElement {
           <PauseRow />
         </ListCard>
       </Section>
-      <Section label={t('settings.sections.display')}>
-        <ListCard>
-          <SheetRow
-            icon="circle-half-stroke"
-            title={t('settings.theme.title')}
-            subtitle={t(`settings.theme.names.${theme}`)}
-            renderSheet={(onClose) => <ThemeSheet onClose={onClose} />}
-          />
-          <SheetRow
-            icon="language"
-            title={t('settings.language.title')}
-            subtitle={t(`settings.language.names.${language}`)}
-            renderSheet={(onClose) => <LanguageSheet onClose={onClose} />}
-          />
-          <TranslationRow />
-          <WidgetsRow />
-        </ListCard>
-      </Section>
-      <Section label={t('settings.sections.data')}>
-        <ListCard>
-          <BackupRow />
-          <JournalLockRow />
-          <PrivacyRow />
-        </ListCard>
-      </Section>
-      <Section label={t('settings.sections.app')}>
-        <ListCard>
-          <SupportRow />
-          <AboutRow />
-        </ListCard>
-      </Section>
+      <Deferred>
+        <Section label={t('settings.sections.display')}>
+          <ListCard>
+            <SheetRow
+              icon="circle-half-stroke"
+              title={t('settings.theme.title')}
+              subtitle={t(`settings.theme.names.${theme}`)}
+              renderSheet={(onClose) => <ThemeSheet onClose={onClose} />}
+            />
+            <SheetRow
+              icon="language"
+              title={t('settings.language.title')}
+              subtitle={t(`settings.language.names.${language}`)}
+              renderSheet={(onClose) => <LanguageSheet onClose={onClose} />}
+            />
+            <TranslationRow />
+            <WidgetsRow />
+          </ListCard>
+        </Section>
+        <Section label={t('settings.sections.data')}>
+          <ListCard>
+            <BackupRow />
+            <JournalLockRow />
+            <PrivacyRow />
+          </ListCard>
+        </Section>
+        <Section label={t('settings.sections.app')}>
+          <ListCard>
+            <SupportRow />
+            <AboutRow />
+          </ListCard>
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

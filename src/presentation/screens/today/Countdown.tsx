@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { calculateDayProgress } from '../../../core/prayer/calculateDayProgress';
 import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
@@ -10,11 +10,8 @@ import { DurationNumerals } from '../../components/DurationNumerals';
 import { Text } from '../../components/Text';
 import { useCurrentMinuteMs } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../hooks/useIsCompactLayout';
 import { SunArc } from './SunArc';
-
-/** Below this window width, hours and minutes at full size would touch the arc. */
-const MIN_FULL_SIZE_WIDTH = 360;
 
 interface CountdownProps {
   today: IsoDate;
@@ -24,7 +21,7 @@ interface CountdownProps {
 /** The only part of the card that re-renders every minute. */
 export function Countdown({ today, settings }: CountdownProps): ReactElement {
   const { t, formatDuration, formatTime, formatTimeName } = useFormatters();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const isCompact = useIsCompactLayout();
   const nowMs = useCurrentMinuteMs();
   const nextEvent = findNextEvent(nowMs, settings);
@@ -53,7 +50,7 @@ export function Countdown({ today, settings }: CountdownProps): ReactElement {
         </Text>
         <DurationNumerals
           totalMinutes={remainingMinutes}
-          variant={width < MIN_FULL_SIZE_WIDTH && remainingMinutes >= 60 ? 'tabTitle' : 'display'}
+          variant={isNarrow && !isCompact && remainingMinutes >= 60 ? 'tabTitle' : 'display'}
         />
         {timeText !== '' && (
           <Text variant="caption" color="textSecondary">

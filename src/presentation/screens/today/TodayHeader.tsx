@@ -5,10 +5,9 @@ import { getDateParts } from '../../../core/time/isoDate';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { QiblaShortcut } from '../qibla/QiblaShortcut';
 import { DayTimesSheet } from './DayTimesSheet';
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function TodayHeader(): ReactElement {
   const { t, formatDate, formatHijriDate } = useFormatters();

@@ -71,7 +71,9 @@ describe('offsets', () => {
     await press(/^Time adjustments/);
     await press('Increase Maghrib');
     await press('Save');
-    expect(await screen.findByRole('button', { name: /Maghrib \u200E\+1$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Maghrib \u2066\+1\u2069$/ }),
+    ).toBeOnTheScreen();
   });
 
   it.each(['Increase Fajr', 'Decrease Maghrib'])('asks before saving after "%s"', async (name) => {
