@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { isRtlLanguage } from '../../core/i18n/languages';
 import { useLanguage } from '../hooks/useFormatters';
@@ -25,6 +25,18 @@ export interface TextProps extends NativeTextProps {
   isUserText?: boolean;
 }
 
+const LATIN_BEFORE_ARABIC_PATTERN = /^[^\u0600-\u06FF]*[A-Za-z].*[\u0600-\u06FF]/;
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+/** Android ignores `writingDirection`, and takes a paragraph's direction from its first letter. */
+function forceRtlParagraph(children: ReactNode): ReactNode {
+  const needsMark =
+    Platform.OS === 'android' &&
+    typeof children === 'string' &&
+    LATIN_BEFORE_ARABIC_PATTERN.test(children);
+  return needsMark ? `${RIGHT_TO_LEFT_MARK}${children}` : children;
+}
+
 /** All interface text. Use `className` for layout only. */
 export function Text({
   variant = 'body',
@@ -34,6 +46,7 @@ export function Text({
   isTabular = false,
   isUserText = false,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -58,6 +71,8 @@ export function Text({
         variant === 'sectionLabel' && !isRtl && { letterSpacing: 0.7, textTransform: 'uppercase' },
         style,
       ]}
-    />
+    >
+      {isRtl && !isUserText ? forceRtlParagraph(children) : children}
+    </NativeText>
   );
 }

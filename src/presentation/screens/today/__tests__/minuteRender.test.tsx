@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../../test/renderApp';
 import * as formatterHooks from '../../../hooks/useFormatters';
 
 it('re-renders only the countdown when a minute passes', async () => {
-  const { setNow } = await renderApp({ now: '2027-01-10T15:29:00Z' });
-  await screen.findByText('Your day');
+  const { services, setNow } = await renderApp({ now: '2027-01-10T15:29:00Z' });
+  // Scheduling the reminders is the last work of start-up that causes a render.
+  await waitFor(async () => expect(await services.scheduler.listPending()).not.toEqual([]));
+  await act(() => services.repository.flush());
   // Every component with translated text calls this hook, so its callers are what rendered.
   const { useFormatters } = formatterHooks;
   const componentNames = [];
