@@ -94,6 +94,13 @@ export function findRamadanPeriod(date: IsoDate, records: RamadanRecords): Ramad
   return getRamadanPeriod(convertToHijri(date, records.hijriAdjust).year, records);
 }
 
+/** Returns the days from `date` to the first start of Ramadan after it. */
+export function countDaysUntilRamadan(date: IsoDate, records: RamadanRecords): number {
+  const period = findRamadanPeriod(date, records);
+  const { start } = date < period.start ? period : getRamadanPeriod(period.year + 1, records);
+  return countDaysBetween(date, start);
+}
+
 /** Returns 1 for `period.start`. */
 export function getRamadanDay(period: RamadanPeriod, date: IsoDate): number {
   return countDaysBetween(period.start, date) + 1;

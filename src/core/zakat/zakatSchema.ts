@@ -36,5 +36,6 @@ export const zakatDraftSchema = z.object({
   currency: currencySchema.nullable(),
 });
 
+export type ZakatDraft = z.infer<typeof zakatDraftSchema>;
 export type ZakatEstimate = z.infer<typeof zakatEstimateSchema>;
 export type ZakatInput = Pick<ZakatEstimate, AmountField | 'currency'>;

@@ -8,11 +8,9 @@ import { getRecordPartition } from '../../data/storage/partitions';
 import type { Repository } from '../../data/storage/Repository';
 
 const PAGE_RECORD_COUNT = 30;
-/** The first batch is small, so that the first results paint before the rest is read. */
-const FIRST_BATCH_SIZE = 7;
 const BATCH_SIZE = 32;
 /** The delay after a batch with matches, in which they render. */
-const RENDER_DELAY_MS = 80;
+export const RENDER_DELAY_MS = 80;
 
 export type JournalCollection = RecordCollection<JournalRecord>;
 
@@ -78,7 +76,7 @@ export function startJournalScan(
   async function scanBatch(): Promise<void> {
     const isFirstBatch = !remainingPartitions;
     remainingPartitions ??= await listPartitions();
-    const batch = remainingPartitions.splice(0, isFirstBatch ? FIRST_BATCH_SIZE : BATCH_SIZE);
+    const batch = remainingPartitions.splice(0, BATCH_SIZE);
     const values = await Promise.all(
       batch.map((partition) => repository.read(collection, partition).catch(recordFailure)),
     );

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const journal: Translation<typeof source> = {
   title: 'اليوميات',
-  subtitle: 'خواطرك الخاصة',
+  subtitle: 'على هذا الهاتف فقط',
   newEntry: 'خاطرة جديدة',
   dailyPrompt: 'سؤال اليوم',
   goToDate: 'الانتقال إلى تاريخ',

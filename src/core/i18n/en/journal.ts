@@ -1,6 +1,6 @@
 export const journal = {
   title: 'Journal',
-  subtitle: 'Private reflections',
+  subtitle: 'Only on this phone',
   newEntry: 'New entry',
   dailyPrompt: 'A question for today',
   goToDate: 'Go to a date',

@@ -7,6 +7,8 @@ export const ramadan = {
   day: 'Day {{day}}',
   beginsIn_one: 'Ramadan begins tomorrow',
   beginsIn_other: 'Ramadan begins in {{count}} days',
+  expectedIn_one: 'Expected tomorrow',
+  expectedIn_other: 'Expected in {{count}} days',
   mayBegin: 'Ramadan may begin tonight',
   mayEnd: 'Tomorrow may be Eid',
   eidGreeting: 'Eid Mubarak',
@@ -24,8 +26,6 @@ export const ramadan = {
   mode: {
     title: 'Ramadan mode',
     subtitle: 'The fasting card on Today, and a suhoor alarm if you want one',
-    on: 'Mode on',
-    off: 'Fasting log and makeup days',
     suggestion: 'Ramadan Mubarak. Show suhoor and iftar here each day?',
     earlySuggestion: 'Ramadan may begin tonight. Show suhoor and iftar here each day?',
     turnOn: 'Turn on Ramadan mode',

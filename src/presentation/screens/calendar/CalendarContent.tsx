@@ -4,6 +4,7 @@ import { listMonthEvents, listYearEvents } from '../../../core/calendar/listEven
 import { getHijriMonthRange, type HijriMonth } from '../../../core/hijri/hijriMonth';
 import { hasLocation } from '../../../core/settings/settingsSchema';
 import { SUPPORTED_DATE_RANGE, type IsoDate } from '../../../core/time/isoDate';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { NoLocationState } from '../../components/NoLocationState';
 import { Section } from '../../components/Section';
@@ -56,7 +57,9 @@ export const CalendarContent = memo(function CalendarContent({
       <Section label={formatters.t('calendar.monthEvents')}>
         <EventList events={events} />
       </Section>
-      <HijriAdjustNote />
+      <Deferred>
+        <HijriAdjustNote />
+      </Deferred>
     </>
   );
 });

@@ -11,7 +11,6 @@ export function CalendarRow(): ReactElement {
   return (
     <ListRow
       icon="calendar-days"
-      tone="accent"
       title={t('calendar.title')}
       subtitle={formatHijriDate(useToday())}
       onPress={() => navigation.navigate('Calendar')}

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { parseSearchTerms, type JournalRecord } from '../../../core/journal/journalSearch';
 import { journalEntryCollection } from '../../../data/collections/journal';
@@ -18,6 +17,7 @@ const COLLECTIONS: Record<JournalTab, JournalCollection> = {
   entries: journalEntryCollection,
   intentions: intentionCollection,
 };
+const INITIAL_ROW_COUNT = 5;
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
 interface ListItem {
@@ -39,7 +39,7 @@ export function JournalList({
 }: JournalQuery & { children: ReactNode }): ReactElement {
   const { tab, query, endDate } = journalQuery;
   const { t } = useFormatters();
-  const list = useRef<FlashListRef<ListItem>>(null);
+  const list = useRef<FlatList<ListItem>>(null);
   const filter = useMemo(() => ({ terms: parseSearchTerms(query), endDate }), [query, endDate]);
   const { result, loadMore, retry } = useJournalScan(COLLECTIONS[tab], filter);
   const items = useMemo(() => createListItems(result?.records ?? []), [result]);
@@ -67,7 +67,7 @@ export function JournalList({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={items}
       keyExtractor={({ record }) => `${record.date}/${record.id}`}
@@ -86,11 +86,11 @@ export function JournalList({
       ListFooterComponent={
         <View className="pb-6">{result ? renderFooter(result) : <LoadingState />}</View>
       }
-      drawDistance={120}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      // A new entry must appear at the top, not above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -29,9 +29,8 @@ function HighlightedText({
     backgroundColor: colors.accentContainer,
     fontFamily: FONT_FAMILIES[useLanguage()].bold,
   };
-  // The user's text can be in another language than the interface.
   return (
-    <Text {...props} style={{ writingDirection: 'auto' }}>
+    <Text isUserText {...props}>
       {segments.map(({ text, isMatch }, index) =>
         isMatch ? (
           <NativeText key={index} style={matchStyle}>

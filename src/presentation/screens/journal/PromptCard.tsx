@@ -37,7 +37,7 @@ export function PromptCard({
             {label}
           </Text>
         )}
-        <Text variant="rowTitle" numberOfLines={isLabelVisible ? undefined : 3}>
+        <Text isUserText variant="rowTitle" numberOfLines={isLabelVisible ? undefined : 3}>
           {prompt}
         </Text>
       </View>

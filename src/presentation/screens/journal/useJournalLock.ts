@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { isAccessGranted, type SessionStatus } from '../../../domain/journal/journalLock';
@@ -16,21 +16,28 @@ export interface JournalLock {
 
 /** Joins the calling screen to the journal's lock session. */
 export function useJournalLock(): JournalLock {
-  const session = getJournalSession(useServices());
+  const services = useServices();
+  const { reminderStore } = services;
+  const session = getJournalSession(services);
   const status = useSyncExternalStore(session.subscribe, session.getStatus);
   const isEnabled = useIsLockEnabled();
   const canPrompt = useIsFocused() && isEnabled;
 
   useEffect(() => (isEnabled ? session.retain() : undefined), [isEnabled, session]);
 
+  const unlockAutomatically = useCallback(() => {
+    // Android's alarm activity also emits `active`, and the prompt must not cover the alarm.
+    if (canPrompt && !reminderStore.getState().activeAlarm) session.unlockAutomatically();
+  }, [canPrompt, reminderStore, session]);
+
   useEffect(() => {
-    if (canPrompt && AppState.currentState !== 'background') session.unlockAutomatically();
-  }, [canPrompt, session]);
+    if (AppState.currentState !== 'background') unlockAutomatically();
+  }, [unlockAutomatically]);
 
   // iOS reports `inactive` for its own prompt and for Control Center, so that state does not lock.
   useAppStateChange((appState) => {
     if (appState === 'background') session.lock();
-    if (appState === 'active' && canPrompt) session.unlockAutomatically();
+    if (appState === 'active') unlockAutomatically();
   });
 
   return { isLocked: isEnabled && !isAccessGranted(status), status, unlock: session.unlock };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import type { JournalFilter, JournalRecord } from '../../../core/journal/journalSearch';
@@ -6,16 +6,19 @@ import { getCacheKey } from '../../../data/storage/storageKeys';
 import {
   createScanSource,
   mergeCachedPartitions,
+  RENDER_DELAY_MS,
   startJournalScan,
   type JournalCollection,
   type JournalScan,
   type ScanResult,
 } from '../../../domain/journal/journalScan';
+import { findRecentResult } from '../../../domain/journal/recentRecords';
+import { useToday } from '../../hooks/useClockValue';
 import { useServices } from '../../hooks/useServices';
 import type { RootState } from '../../store/createStore';
 
 interface JournalScanState {
-  /** Undefined until the first batch. After a change of filter, the previous result stays until then. */
+  /** Until the scan's first batch: the recent matches, else the previous result, else undefined. */
   result: ScanResult | undefined;
   loadMore: () => void;
   retry: () => void;
@@ -40,24 +43,34 @@ export function useJournalScan(
   filter: JournalFilter,
 ): JournalScanState {
   const { repository } = useServices();
+  const today = useToday();
   const scan = useRef<JournalScan>(undefined);
   const [scanResult, setScanResult] = useState<ScanResult>();
   const [source, setSource] = useState(() => createScanSource(repository, collection));
   if (source.collection !== collection) setSource(createScanSource(repository, collection));
   const cachedPartitions = useCachedPartitions(collection);
 
+  const result = useMemo(() => {
+    const isSameCollection = scanResult?.collection === collection;
+    if (!isSameCollection || scanResult.filter !== filter) {
+      const recentResult = findRecentResult(collection, filter, cachedPartitions, today);
+      if (recentResult || !isSameCollection) return recentResult;
+    }
+    return { ...scanResult, records: mergeCachedPartitions(scanResult, cachedPartitions) };
+  }, [collection, filter, scanResult, cachedPartitions, today]);
+
+  // Listing the keys costs more as the data grows, so the recent matches paint before it starts.
+  const getScanDelayMs = useEffectEvent(() => (result?.filter === filter ? RENDER_DELAY_MS : 0));
   useEffect(() => {
-    scan.current = startJournalScan(source, filter, setScanResult);
-    return scan.current.cancel;
+    const timeout = setTimeout(() => {
+      scan.current = startJournalScan(source, filter, setScanResult);
+    }, getScanDelayMs());
+    return () => {
+      clearTimeout(timeout);
+      scan.current?.cancel();
+    };
   }, [source, filter]);
 
-  const result = useMemo(
-    () =>
-      scanResult?.collection === collection
-        ? { ...scanResult, records: mergeCachedPartitions(scanResult, cachedPartitions) }
-        : undefined,
-    [collection, scanResult, cachedPartitions],
-  );
   return {
     result,
     loadMore: () => scan.current?.loadMore(),

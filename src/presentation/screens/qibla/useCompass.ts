@@ -14,8 +14,8 @@ import { useServices } from '../../hooks/useServices';
 
 /** Some devices report a sensor that never delivers a sample. */
 const FIRST_SAMPLE_TIMEOUT_MS = 4000;
-/** Spans the gap between samples at 5 Hz, the rate of Android 12 and later. */
-const INTERPOLATION = { duration: 220, easing: Easing.linear };
+/** Spans two samples at 20 Hz, so that one late sample does not stop the needle. */
+const INTERPOLATION = { duration: 100, easing: Easing.linear };
 
 interface CompassStatus {
   isAvailable: boolean;

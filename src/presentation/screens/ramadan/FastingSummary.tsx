@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { findFastingDay, type FastingDay } from '../../../core/ramadan/fastingDay';
 import { isFeastDate } from '../../../core/ramadan/makeupRules';
 import {
+  countDaysUntilRamadan,
   getRamadanDay,
-  getRamadanPeriod,
   type RamadanRecords,
 } from '../../../core/ramadan/ramadanPeriod';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
-import { countDaysBetween, isDateInRange, type IsoDate } from '../../../core/time/isoDate';
+import { isDateInRange, type IsoDate } from '../../../core/time/isoDate';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
@@ -32,8 +32,7 @@ function formatTitle(
   if (day.isInRamadan) return t('ramadan.dayOfRamadan', { day: getRamadanDay(period, date) });
   if (day.hasCountdown) return t(date < period.start ? 'ramadan.mayBegin' : 'ramadan.mayEnd');
   if (date === period.eidDate || today === period.eidDate) return t('ramadan.eidGreeting');
-  const { start } = date < period.start ? period : getRamadanPeriod(period.year + 1, records);
-  return t('ramadan.beginsIn', { count: countDaysBetween(today, start) });
+  return t('ramadan.beginsIn', { count: countDaysUntilRamadan(today, records) });
 }
 
 interface FastingSummaryProps {

@@ -5,9 +5,13 @@ import type { ZakatFormValues } from '../../../core/zakat/zakatFormSchema';
 import { ASSET_FIELDS, type AmountField, type ZakatInput } from '../../../core/zakat/zakatSchema';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AmountInput } from './AmountInput';
+
+/** The asset fields after these start below the first screen of a phone. */
+const INITIAL_ASSET_COUNT = 3;
 
 interface AmountFieldsProps {
   control: Control<ZakatFormValues, unknown, ZakatInput>;
@@ -15,7 +19,7 @@ interface AmountFieldsProps {
   onOpenSheet: (name: 'nisab') => void;
 }
 
-/** Memoised, so that a keystroke re-renders only its own field. */
+/** Memoised, so that opening a sheet does not re-render the fields. */
 export const AmountFields = memo(function AmountFields({
   control,
   currency,
@@ -47,11 +51,16 @@ export const AmountFields = memo(function AmountFields({
         </Card>
       </Section>
       <Section label={t('zakat.sections.assets')}>
-        <Card className="gap-4">{ASSET_FIELDS.map(renderInput)}</Card>
+        <Card className="gap-4">
+          {ASSET_FIELDS.slice(0, INITIAL_ASSET_COUNT).map(renderInput)}
+          <Deferred>{ASSET_FIELDS.slice(INITIAL_ASSET_COUNT).map(renderInput)}</Deferred>
+        </Card>
       </Section>
-      <Section label={t('zakat.sections.debts')}>
-        <Card>{renderInput('debts')}</Card>
-      </Section>
+      <Deferred>
+        <Section label={t('zakat.sections.debts')}>
+          <Card>{renderInput('debts')}</Card>
+        </Section>
+      </Deferred>
     </>
   );
 });

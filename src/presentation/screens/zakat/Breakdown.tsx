@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { calculateZakat } from '../../../core/zakat/calculateZakat';
@@ -36,7 +36,7 @@ export function BreakdownRow({
   );
 }
 
-export function Breakdown({ input }: { input: ZakatInput }): ReactElement {
+export const Breakdown = memo(function Breakdown({ input }: { input: ZakatInput }): ReactElement {
   const { t } = useFormatters();
   const { assets, net, isDue, result } = calculateZakat(input);
   const renderRow = (label: string, amount: Decimal, isTotal = false): ReactElement => (
@@ -62,4 +62,4 @@ export function Breakdown({ input }: { input: ZakatInput }): ReactElement {
       {renderRow(t(isDue ? 'zakat.breakdown.rate' : 'zakat.breakdown.nothingDue'), result, true)}
     </Card>
   );
-}
+});

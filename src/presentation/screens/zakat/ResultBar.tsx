@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useEstimates } from './useEstimates';
 import { useMoneyFormatters } from './useMoneyFormatters';
+import { useZakatInput, type ZakatInputSource } from './useZakatInput';
 
 /** The bar shares the screen with the keyboard, so its text grows less than the form's. */
 const MAX_BAR_FONT_SCALE = 1.3;
@@ -40,14 +41,12 @@ function ResultText({ input }: { input: ZakatInput }): ReactElement {
   );
 }
 
-interface ResultBarProps {
-  input: ZakatInput | null;
-  isOnlyNisabMissing: boolean;
-  onSave: () => void;
-}
-
-export function ResultBar({ input, isOnlyNisabMissing, onSave }: ResultBarProps): ReactElement {
+export function ResultBar({
+  onSave,
+  ...source
+}: ZakatInputSource & { onSave: () => void }): ReactElement {
   const { t } = useFormatters();
+  const { input, isOnlyNisabMissing } = useZakatInput(source);
   const today = useToday();
   const isSaved = useEstimates().some(
     ({ estimate, date }) =>

@@ -1,22 +1,24 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getCurrencyName } from '../../../core/zakat/currencies';
 import type { ZakatFormValues } from '../../../core/zakat/zakatFormSchema';
-import { mapAmountFields, type ZakatInput } from '../../../core/zakat/zakatSchema';
+import { mapAmountFields, type ZakatDraft, type ZakatInput } from '../../../core/zakat/zakatSchema';
+import { zakatDraftDocument } from '../../../data/collections/zakat';
 import { addZakatEstimate } from '../../../domain/zakat/zakatActions';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
 import { useShowSnackbar } from '../../components/Snackbar';
+import { useDocument } from '../../hooks/useDocument';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AmountFields } from './AmountFields';
-import { Breakdown } from './Breakdown';
+import { BreakdownSection } from './BreakdownSection';
 import { CurrencySheet } from './CurrencySheet';
 import { EstimatesSheet } from './EstimatesSheet';
 import { NisabSheet } from './NisabSheet';
@@ -26,13 +28,17 @@ import { useZakatForm } from './useZakatForm';
 
 type SheetName = 'currency' | 'nisab' | 'estimates';
 
-export function ZakatScreen(): ReactElement {
+const ZakatCalculator = memo(function ZakatCalculator({
+  initialDraft,
+}: {
+  initialDraft: ZakatDraft;
+}): ReactElement {
   const { t, language } = useFormatters();
   const { formatAmount } = useMoneyFormatters();
   const showSnackbar = useShowSnackbar();
   const addEstimate = useDomainAction(addZakatEstimate);
-  const { control, handleSubmit, getValues, changeValues, currency, input, isOnlyNisabMissing } =
-    useZakatForm();
+  const { control, handleSubmit, getValues, changeValues, currency, schema } =
+    useZakatForm(initialDraft);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
   const openSheet = useCallback((name: SheetName) => {
@@ -75,11 +81,7 @@ export function ZakatScreen(): ReactElement {
         />
       }
       footer={
-        <ResultBar
-          input={input}
-          isOnlyNisabMissing={isOnlyNisabMissing}
-          onSave={() => handleSubmit(saveEstimate)()}
-        />
+        <ResultBar control={control} schema={schema} onSave={() => handleSubmit(saveEstimate)()} />
       }
     >
       <PickerField
@@ -89,22 +91,20 @@ export function ZakatScreen(): ReactElement {
         onPress={() => openSheet('currency')}
       />
       <AmountFields control={control} currency={currency} onOpenSheet={openSheet} />
-      {input && (
-        <Section label={t('zakat.sections.breakdown')}>
-          <Breakdown input={input} />
-        </Section>
-      )}
-      <Notice message={t('zakat.disclaimer')} />
-      <Button
-        variant="text"
-        label={t('zakat.clear')}
-        onPress={() =>
-          changeValuesWithUndo(
-            mapAmountFields(() => ''),
-            t('zakat.cleared'),
-          )
-        }
-      />
+      <Deferred>
+        <BreakdownSection control={control} schema={schema} />
+        <Notice message={t('zakat.disclaimer')} />
+        <Button
+          variant="text"
+          label={t('zakat.clear')}
+          onPress={() =>
+            changeValuesWithUndo(
+              mapAmountFields(() => ''),
+              t('zakat.cleared'),
+            )
+          }
+        />
+      </Deferred>
       {sheetName === 'currency' && (
         <CurrencySheet
           currency={currency}
@@ -122,4 +122,10 @@ export function ZakatScreen(): ReactElement {
       {sheetName === 'estimates' && <EstimatesSheet onReuse={reuseEstimate} onClose={closeSheet} />}
     </Screen>
   );
+});
+
+export function ZakatScreen(): ReactElement {
+  // Every keystroke updates the stored draft, which must not re-render the whole form.
+  const [initialDraft] = useState(useDocument(zakatDraftDocument));
+  return <ZakatCalculator initialDraft={initialDraft} />;
 }

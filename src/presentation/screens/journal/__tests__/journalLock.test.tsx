@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createReminderNotification } from '../../../../../test/createReminderNotification';
 import { enterText, press } from '../../../../../test/renderApp';
 import type { AuthenticationResult } from '../../../../domain/services/DeviceAuthenticator';
 import { ENTRY_PATH, renderJournal } from './renderJournal';
@@ -57,6 +58,25 @@ it.each([
   await setAppState('active');
   await screen.findByText(text);
   expect(services.deviceAuthenticator.requestCount).toBe(1);
+});
+
+it('does not prompt on `active` until the alarm has ended', async () => {
+  const { services, setAppState } = await renderLocked('journal');
+  const { reminderStore, deviceAuthenticator } = services;
+  await screen.findByText('A quiet walk');
+  await setAppState('background');
+  const notification = createReminderNotification();
+  await act(async () =>
+    reminderStore.setState({
+      activeAlarm: { notification, sound: { kind: 'SILENT' }, stop: jest.fn() },
+    }),
+  );
+  await setAppState('active');
+  expect(deviceAuthenticator.requestCount).toBe(1);
+
+  await act(async () => reminderStore.setState({ activeAlarm: null }));
+  await setAppState('active');
+  expect(deviceAuthenticator.requestCount).toBe(2);
 });
 
 it('locks again after leaving the journal', async () => {

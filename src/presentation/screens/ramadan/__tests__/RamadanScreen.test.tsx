@@ -7,6 +7,16 @@ import { settingsDocument } from '../../../../data/collections/settings';
 const path = 'ramadan';
 const now = '2027-03-20T12:00:00Z';
 
+it.each([
+  ['2027-01-11', 'Expected in 28 days'],
+  ['2027-02-07', 'Expected tomorrow'],
+  ['2027-02-10', 'Day 3'],
+  ['2027-03-09', 'Eid Mubarak'],
+])('on %s, the row in More reads %s', async (date, subtitle) => {
+  await renderApp({ path: 'more', now: `${date}T12:00:00Z` });
+  expect(screen.getByRole('button', { name: `Ramadan, ${subtitle}` })).toBeOnTheScreen();
+});
+
 describe('grid', () => {
   it('logs a 30th fast in a month of 29 days', async () => {
     await renderApp({ path, now });
