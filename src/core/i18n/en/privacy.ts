@@ -36,6 +36,7 @@ export const privacy = {
       title: 'Alarms and audio',
       text: 'To vibrate and play the Adhan on time, on the lock screen and after a restart.',
     },
+    sensors: { title: 'Compass sensors', text: 'To turn the Qibla compass smoothly.' },
     biometrics: {
       title: 'Fingerprint or face',
       text: 'For the journal lock. Your phone tells Bayn only whether it matched.',

@@ -24,6 +24,7 @@ export const PRIVACY_SECTIONS: { name: keyof typeof privacy.sections; items: Pri
       { name: 'location', icon: 'location-dot' },
       { name: 'notifications', icon: 'bell' },
       { name: 'alarms', icon: 'volume-high', platform: 'android' },
+      { name: 'sensors', icon: 'compass', platform: 'android' },
       { name: 'biometrics', icon: 'fingerprint' },
       { name: 'screenCapture', icon: 'eye-slash', platform: 'android' },
     ],

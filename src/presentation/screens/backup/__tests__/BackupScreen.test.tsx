@@ -135,6 +135,18 @@ describe('erase', () => {
     expect(screen.getByRole('button', { name: 'Use my location' })).toBeOnTheScreen();
   });
 
+  it('clears the widgets that an import refreshed', async () => {
+    const task = { ...tasks[1], date: '2027-01-11', startTime: '13:30', title: 'Call Yusuf' };
+    const { services } = await pickText(createBackupText({ tasks: [{ ...task, done: false }] }));
+    const getWidgetText = () => JSON.stringify(services.widgetUpdater.timeline);
+    await press('Replace my data');
+    await waitFor(() => expect(getWidgetText()).toContain('Call Yusuf'));
+    await press(/^Erase all data/);
+    await press('Erase everything');
+    await waitFor(() => expect(getWidgetText()).toContain('Set location'));
+    expect(getWidgetText()).not.toContain('Call Yusuf');
+  });
+
   it('keeps the data when cancelled', async () => {
     const { services } = await renderApp({ path: 'backup', storage: createVersion1Storage() });
     await press(/^Erase all data/);
