@@ -19,6 +19,7 @@ import { TIME_ICONS } from '../../components/timeIcons';
 import { useToday } from '../../hooks/useClockValue';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useSchedulerQuery } from './useSchedulerQuery';
@@ -46,16 +47,20 @@ function ReminderRow({ reminder }: { reminder: UpcomingReminder }): ReactElement
   const dateText =
     triggerDate === useToday() ? t('common.today') : formatDate(triggerDate, 'medium');
   const typeText = t(`reminders.status.types.${origin === 'SNOOZE' ? origin : reminderType}`);
+  const timeText = formatTime(triggerTimestampMs);
+  const isCompact = useIsCompactLayout();
   return (
     <ListRow
       icon={TIME_ICONS[timeName]}
       tone={isAlarm(reminder) ? 'accent' : 'primary'}
       title={reminderType === 'SUHOOR' ? t('reminders.suhoor') : formatTimeName(timeName, date)}
-      subtitle={`${dateText} · ${typeText}`}
+      subtitle={[dateText, ...(isCompact ? [timeText] : []), typeText].join(' · ')}
       trailing={
-        <Text variant="rowTitle" weight="bold" isTabular>
-          {formatTime(triggerTimestampMs)}
-        </Text>
+        !isCompact && (
+          <Text variant="rowTitle" weight="bold" isTabular>
+            {timeText}
+          </Text>
+        )
       }
     />
   );

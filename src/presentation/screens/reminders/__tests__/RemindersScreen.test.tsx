@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { createFakeStorage } from '../../../../../dev/fakes/createFakeStorage';
 import { press, renderApp } from '../../../../../test/renderApp';
@@ -66,6 +66,14 @@ it('lists the pending reminders on the status screen', async () => {
   await renderApp({ path: 'reminders/status' });
   expect(await screen.findByText('13:57')).toBeOnTheScreen();
   expect(screen.getByText(/^Scheduled through 18 January 2027/)).toBeOnTheScreen();
+});
+
+it("moves a pending reminder's time into its subtitle at 200% text", async () => {
+  const window = { width: 390, height: 844, scale: 3, fontScale: 2 };
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+  await renderApp({ path: 'reminders/status' });
+  expect(await screen.findByText('Today · 13:57 · Gentle')).toBeOnTheScreen();
+  getDimensions.mockRestore();
 });
 
 it('shows a test alarm that names no prayer', async () => {
