@@ -10,6 +10,7 @@ export const onboarding: Translation<typeof source> = {
     useLocation: 'استخدام موقعي',
     chooseCity: 'اختيار مدينة',
     skip: 'التخطي الآن',
+    importBackup: 'استيراد نسخة احتياطية',
   },
   city: { title: 'اختر مدينتك' },
   method: {

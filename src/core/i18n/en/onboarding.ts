@@ -7,6 +7,7 @@ export const onboarding = {
     useLocation: 'Use my location',
     chooseCity: 'Choose a city',
     skip: 'Skip for now',
+    importBackup: 'Import a backup',
   },
   city: { title: 'Choose your city' },
   method: {

@@ -68,6 +68,7 @@ export function OnboardingScreen(): ReactElement {
           onLocationFound={selectLocation}
           onChooseCity={openCitySearch}
           onSkip={() => openStep('METHOD')}
+          onBackupImported={finishOnboarding}
         />
       );
   }

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useBackupImport } from '../backup/useBackupImport';
 import { useLocationRequest } from '../location/useLocationRequest';
 import { SunArc } from '../today/SunArc';
 
@@ -20,16 +21,19 @@ interface WelcomeStepProps {
   onLocationFound: (location: Location) => void;
   onChooseCity: (failure?: PositionFailure) => void;
   onSkip: () => void;
+  onBackupImported: () => void;
 }
 
 export function WelcomeStep({
   onLocationFound,
   onChooseCity,
   onSkip,
+  onBackupImported,
 }: WelcomeStepProps): ReactElement {
   const { t } = useFormatters();
   const { colors } = useTheme();
   const { isLocating, requestLocation } = useLocationRequest(onLocationFound, onChooseCity);
+  const { chooseFile, overlays } = useBackupImport(onBackupImported);
   return (
     <Screen
       footer={
@@ -45,7 +49,15 @@ export function WelcomeStep({
             label={t('onboarding.welcome.chooseCity')}
             onPress={onChooseCity}
           />
-          <Button variant="text" label={t('onboarding.welcome.skip')} onPress={onSkip} />
+          <View className="flex-row flex-wrap justify-evenly gap-x-4">
+            <Button variant="text" label={t('onboarding.welcome.skip')} onPress={onSkip} />
+            <Button
+              variant="text"
+              label={t('onboarding.welcome.importBackup')}
+              onPress={chooseFile}
+            />
+          </View>
+          {overlays}
         </>
       }
     >
