@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { createFormatters } from '../domain/i18n/createFormatters';
 import { loadStartupData } from '../domain/loadStartupData';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { useDisplaySettings } from './hooks/useDisplaySettings';
 import { FormattersContext, LanguageContext } from './hooks/useFormatters';
 import { useLocalePreferences } from './hooks/useLocalePreferences';
 import { ServicesContext, useServices, type AppServices } from './hooks/useServices';
@@ -18,14 +19,15 @@ import { useAppFonts } from './theme/useAppFonts';
 /** Supplies the language, formatters and theme that follow from the settings and the device. */
 function AppearanceProviders({ children }: { children: ReactNode }): ReactElement {
   const { deviceLocale } = useServices();
-  const settings = useSettings();
+  const { theme } = useSettings();
+  const settings = useDisplaySettings();
   const localePreferences = useLocalePreferences();
   const formatters = useMemo(
     () => createFormatters({ ...deviceLocale, getPreferences: () => localePreferences }, settings),
     [deviceLocale, localePreferences, settings],
   );
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = settings.theme === 'system' ? systemColorScheme : settings.theme;
+  const colorScheme = theme === 'system' ? systemColorScheme : theme;
   return (
     <LanguageContext value={formatters.language}>
       <FormattersContext value={formatters}>

@@ -86,6 +86,8 @@ export const settingsSchema = locationSchema.extend({
 export type Settings = z.infer<typeof settingsSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type LocatedSettings = Settings & Location;
+/** The settings that decide how dates and times read. */
+export type DisplaySettings = Pick<Settings, 'language' | 'timezone' | 'latitude' | 'hijriAdjust'>;
 export type Coordinates = Pick<Location, 'latitude' | 'longitude'>;
 export type CalculationMethod = Settings['method'];
 export type AsrMethod = Settings['asr'];

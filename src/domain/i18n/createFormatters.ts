@@ -6,7 +6,7 @@ import { convertToHijri } from '../../core/hijri/convertToHijri';
 import type { en } from '../../core/i18n/en';
 import { resolveLanguage, type Language } from '../../core/i18n/languages';
 import type { TimeName } from '../../core/prayer/prayerNames';
-import type { Settings } from '../../core/settings/settingsSchema';
+import type { DisplaySettings } from '../../core/settings/settingsSchema';
 import {
   addDays,
   convertToDeviceDate,
@@ -54,7 +54,10 @@ export interface Formatters {
 }
 
 /** Applies the language of `settings`. Screens, notifications and widgets all format with this. */
-export function createFormatters(deviceLocale: DeviceLocale, settings: Settings): Formatters {
+export function createFormatters(
+  deviceLocale: DeviceLocale,
+  settings: DisplaySettings,
+): Formatters {
   const { languageCodes, uses24HourClock, decimalSeparator } = deviceLocale.getPreferences();
   const language = resolveLanguage(settings.language, languageCodes);
   applyLanguage(language);

@@ -1,4 +1,4 @@
-import { hasLocation, type Settings } from '../../core/settings/settingsSchema';
+import type { DisplaySettings } from '../../core/settings/settingsSchema';
 import { getUtcOffsetMinutes } from '../../core/time/getUtcOffsetMinutes';
 import { getUtcDate, MINUTE_MS, type IsoDate } from '../../core/time/isoDate';
 import type { Clock } from '../services/Clock';
@@ -10,10 +10,10 @@ import type { DeviceLocale } from '../services/DeviceLocale';
  */
 export function getDisplayOffsetMinutes(
   deviceLocale: DeviceLocale,
-  settings: Settings,
+  settings: DisplaySettings,
   instantMs: number,
 ): number {
-  return hasLocation(settings) && settings.timezone !== deviceLocale.getPreferences().timezone
+  return settings.latitude !== null && settings.timezone !== deviceLocale.getPreferences().timezone
     ? getUtcOffsetMinutes(instantMs, settings.timezone)
     : deviceLocale.getUtcOffsetMinutes(instantMs);
 }
@@ -21,7 +21,7 @@ export function getDisplayOffsetMinutes(
 /** Returns the current calendar date at the location, or on the device if none is set. */
 export function getToday(
   { clock, deviceLocale }: { clock: Clock; deviceLocale: DeviceLocale },
-  settings: Settings,
+  settings: DisplaySettings,
 ): IsoDate {
   const nowMs = clock.getNowMs();
   return getUtcDate(nowMs + getDisplayOffsetMinutes(deviceLocale, settings, nowMs) * MINUTE_MS);

@@ -2,8 +2,8 @@ import { useSyncExternalStore } from 'react';
 
 import { MINUTE_MS, type IsoDate } from '../../core/time/isoDate';
 import { getToday } from '../../domain/time/displayTime';
+import { useDisplaySettings } from './useDisplaySettings';
 import { useServices } from './useServices';
-import { useSettings } from './useSettings';
 
 /** Derives a primitive from the current time, and re-renders only when that primitive changes. */
 export function useClockValue<Value extends string | number | boolean | null>(
@@ -20,6 +20,6 @@ export function useCurrentMinuteMs(): number {
 
 export function useToday(): IsoDate {
   const services = useServices();
-  const settings = useSettings();
+  const settings = useDisplaySettings();
   return useClockValue(() => getToday(services, settings));
 }

@@ -4,10 +4,16 @@ import { SINGLE_PARTITION, type DocumentCollection } from '../../data/storage/Co
 import { getCacheKey } from '../../data/storage/storageKeys';
 import type { RootState } from '../store/createStore';
 
-/** Returns a document. Every document is loaded before the first screen renders. */
-export function useDocument<Value extends object>(document: DocumentCollection<Value>): Value {
-  const cacheKey = getCacheKey(document, SINGLE_PARTITION);
-  const value = useSelector(({ storage }: RootState) => storage.values[cacheKey]);
+export function selectDocument<Value extends object>(
+  { storage }: RootState,
+  document: DocumentCollection<Value>,
+): Value {
+  const value = storage.values[getCacheKey(document, SINGLE_PARTITION)];
   if (value === undefined) throw new Error(`document ${document.name} is not loaded`);
   return value as Value;
+}
+
+/** Returns a document. Every document is loaded before the first screen renders. */
+export function useDocument<Value extends object>(document: DocumentCollection<Value>): Value {
+  return useSelector((state: RootState) => selectDocument(state, document));
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
-import { hasLocation } from '../../../core/settings/settingsSchema';
+import { hasLocation, type Settings } from '../../../core/settings/settingsSchema';
 import { Card } from '../../components/Card';
 import { NoLocationState } from '../../components/NoLocationState';
 import { Screen } from '../../components/Screen';
@@ -14,8 +14,11 @@ import { IntentionCard } from './IntentionCard';
 import { NoticeArea } from './NoticeArea';
 import { TodayHeader } from './TodayHeader';
 
-export function TodayScreen(): ReactElement {
-  const settings = useSettings();
+const TodayContent = memo(function TodayContent({
+  settings,
+}: {
+  settings: Settings;
+}): ReactElement {
   if (!hasLocation(settings)) {
     return (
       <Screen header={<TodayHeader />}>
@@ -38,4 +41,9 @@ export function TodayScreen(): ReactElement {
       <TodayTasks settings={settings} />
     </Screen>
   );
+});
+
+export function TodayScreen(): ReactElement {
+  // Settings change on a screen or sheet above Today, which should respond first.
+  return <TodayContent settings={useDeferredValue(useSettings())} />;
 }
