@@ -37,6 +37,12 @@ export function createFakeStorage(entries: EntryStore = new Map<string, string>(
       assertAvailable(key, storage.failingWriteKey);
       entries.delete(key);
     },
+    async setItems(items) {
+      for (const [key, value] of items) await this.setItem(key, value);
+    },
+    async removeItems(keys) {
+      for (const key of keys) await this.removeItem(key);
+    },
     getAllKeys: async () => [...entries.keys()],
   };
   return storage;

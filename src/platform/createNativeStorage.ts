@@ -7,6 +7,8 @@ export function createNativeStorage(): KeyValueStorage {
     getItem: (key) => AsyncStorage.getItem(key),
     setItem: (key, value) => AsyncStorage.setItem(key, value),
     removeItem: (key) => AsyncStorage.removeItem(key),
+    setItems: (entries) => AsyncStorage.multiSet(entries),
+    removeItems: (keys) => AsyncStorage.multiRemove(keys),
     getAllKeys: () => AsyncStorage.getAllKeys(),
   };
 }

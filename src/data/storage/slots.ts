@@ -39,12 +39,8 @@ async function listKeys(storage: KeyValueStorage, prefixes: string[]): Promise<s
   return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
-async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  for (const key of keys) await storage.removeItem(key);
-}
-
-async function writeEntries(storage: KeyValueStorage, entries: Entry[]): Promise<void> {
-  for (const [key, text] of entries) await storage.setItem(key, text);
+function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  return processInBatches(keys, WRITE_BATCH_SIZE, (batch) => storage.removeItems(batch));
 }
 
 /** Returns the stored texts of `collections` in `slot` by cache key, without validating them. */
@@ -81,12 +77,7 @@ export async function fillInactiveSlot(
   // A partly written slot must never be offered as the previous data.
   await writeMetadata(storage, { ...metadata, hasPreviousData: false });
   await removeKeys(storage, await listKeys(storage, [prefix]));
-  await processInBatches(
-    entries,
-    WRITE_BATCH_SIZE,
-    (batch) => writeEntries(storage, batch),
-    onProgress,
-  );
+  await processInBatches(entries, WRITE_BATCH_SIZE, (batch) => storage.setItems(batch), onProgress);
 }
 
 /** Applies `patch` to the inactive slot, then activates that slot with one write. */

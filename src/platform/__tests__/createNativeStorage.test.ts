@@ -26,6 +26,16 @@ it('returns null for a removed key', async () => {
   expect(await storage.getItem('key')).toBeNull();
 });
 
+it('writes and removes several keys', async () => {
+  await storage.setItems([
+    ['first', '1'],
+    ['second', '2'],
+    ['third', '3'],
+  ]);
+  await storage.removeItems(['first', 'third']);
+  expect(await storage.getAllKeys()).toEqual(['second']);
+});
+
 it('lists every key', async () => {
   await AsyncStorage.setItem('first', '1');
   await AsyncStorage.setItem('second', '2');
