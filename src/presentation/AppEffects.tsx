@@ -3,13 +3,20 @@ import { useEffect } from 'react';
 import { isRtlLanguage } from '../core/i18n/languages';
 import { recurringTaskCollection, taskCollection } from '../data/collections/planner';
 import { settingsDocument } from '../data/collections/settings';
+import { rescheduleReminders } from '../domain/reminders/rescheduleReminders';
+import { SCHEDULE_INPUT_COLLECTIONS } from '../domain/reminders/scheduleInputs';
 import { updateWidgets } from '../domain/widgets/updateWidgets';
 import { useShowSnackbar } from './components/Snackbar';
 import { useDebouncedSync, type SyncTask } from './hooks/useDebouncedSync';
 import { useFormatters } from './hooks/useFormatters';
 import { useHasStorageIssue } from './hooks/useHasStorageIssue';
 import { useServices } from './hooks/useServices';
-import { useReminderSync } from './screens/reminders/useReminderSync';
+
+const REMINDER_SYNC: SyncTask = {
+  run: rescheduleReminders,
+  collections: SCHEDULE_INPUT_COLLECTIONS,
+  delayMs: 400,
+};
 
 const WIDGET_SYNC: SyncTask = {
   // The wrapper defers evaluating the widget modules until after the first paint.
@@ -48,7 +55,7 @@ export function AppEffects(): null {
   useStorageFailureSnackbar('READ_FAILED');
   useStorageFailureSnackbar('WRITE_FAILED');
   useLayoutDirectionSync();
-  useReminderSync();
+  useDebouncedSync(REMINDER_SYNC);
   useDebouncedSync(WIDGET_SYNC);
   return null;
 }

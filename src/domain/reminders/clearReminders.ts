@@ -5,8 +5,8 @@ import { enqueueSchedulerTask } from './enqueueSchedulerTask';
 import { RECORDINGS_DIRECTORY } from './recordings';
 
 /**
- * Stops any alarm, removes every notification and deletes the imported recordings. Call it after
- * erasing the settings: while they have a location, the next reschedule creates reminders again.
+ * Stops any alarm, removes every notification and deletes the imported recordings. While the
+ * settings have a location, the next reschedule creates reminders again.
  */
 export function clearReminders(services: Services): Promise<void> {
   const { reminderStore, scheduler, fileService, repository } = services;

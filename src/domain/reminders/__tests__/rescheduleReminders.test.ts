@@ -9,9 +9,10 @@ import { reminderPreferencesDocument } from '../../../data/collections/reminders
 import { saveRecord } from '../../../data/storage/records';
 import { setPrayerMarked } from '../../prayer/setPrayerMarked';
 import { updateSettings } from '../../settings/updateSettings';
+import { subscribeToInputs } from '../../subscribeToInputs';
 import { enqueueSchedulerTask } from '../enqueueSchedulerTask';
 import { rescheduleReminders } from '../rescheduleReminders';
-import { subscribeToScheduleInputs } from '../subscribeToScheduleInputs';
+import { SCHEDULE_INPUT_COLLECTIONS } from '../scheduleInputs';
 
 const PAUSE = {
   id: crypto.randomUUID(),
@@ -158,7 +159,7 @@ it.each<[string, boolean, (services: FakeServices) => unknown]>([
   const services = createTestServices();
   await rescheduleReminders(services);
   const listener = jest.fn();
-  subscribeToScheduleInputs(services, listener);
+  subscribeToInputs(services, SCHEDULE_INPUT_COLLECTIONS, listener);
   await applyChange(services);
   expect(listener.mock.calls.length > 0).toBe(expected);
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPickedFile } from '../../../../../dev/fakes/createFakeBackupFileService';
 import { createFakeStorage } from '../../../../../dev/fakes/createFakeStorage';
+import version1Backup from '../../../../../test/fixtures/version1/backup.json';
 import { enterText, press, renderApp } from '../../../../../test/renderApp';
 import { settingsDocument } from '../../../../data/collections/settings';
 
@@ -133,4 +135,13 @@ describe('manual coordinates', () => {
       'Enter a latitude between -90 and 90.',
     );
   });
+});
+
+it('opens Today with the imported data when a backup is imported', async () => {
+  const { services } = await renderFreshInstall();
+  services.backupFileService.pickedFile = createPickedFile(JSON.stringify(version1Backup));
+  await press('Import a backup');
+  await press('Replace my data');
+  const name = `Location: ${version1Backup.collections.settings.placeName}`;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
