@@ -10,7 +10,7 @@ export interface Credit {
   url?: string;
 }
 
-interface CreditSection {
+export interface CreditSection {
   id: keyof typeof about.sections;
   credits: Credit[];
 }
@@ -66,7 +66,12 @@ export const CREDIT_SECTIONS: CreditSection[] = [
       },
       { id: 'adhan', name: 'Adhan, Batoul Apps', licence: 'MIT' },
       { id: 'hijri', name: 'hijri-converter, Tabby', licence: 'MIT' },
-      { id: 'magneticModel', name: 'magvar', licence: 'MIT' },
+      {
+        id: 'magneticModel',
+        name: 'World Magnetic Model 2025',
+        url: 'https://www.ncei.noaa.gov/products/world-magnetic-model',
+      },
+      { id: 'magvar', name: 'magvar, Darren Yeates', licence: 'MIT' },
     ],
   },
   {

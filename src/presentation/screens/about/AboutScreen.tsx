@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
 import { version } from '../../../../package.json';
-import { CREDIT_SECTIONS, TANZIL_NOTICE } from '../../../data/content/credits';
+import { CREDIT_SECTIONS, TANZIL_NOTICE, type CreditSection } from '../../../data/content/credits';
 import { ListCard } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -16,6 +17,7 @@ import { LatinText } from '../adhkar/LatinText';
 import { CreditRow } from './CreditRow';
 
 const LOGO_STYLE = { width: 80, height: 80 };
+const VISIBLE_SECTION_COUNT = 2;
 
 function TanzilNoticeRow(): ReactElement {
   const { t } = useFormatters();
@@ -34,6 +36,20 @@ function TanzilNoticeRow(): ReactElement {
 
 export function AboutScreen(): ReactElement {
   const { t } = useFormatters();
+
+  function renderSection({ id, credits }: CreditSection): ReactElement {
+    return (
+      <Section key={id} label={t(`about.sections.${id}`)}>
+        <ListCard>
+          {credits.map((credit) => (
+            <CreditRow key={credit.id} {...credit} />
+          ))}
+          {id === 'quran' && <TanzilNoticeRow />}
+        </ListCard>
+      </Section>
+    );
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <View className="items-center gap-1 py-3">
@@ -48,16 +64,8 @@ export function AboutScreen(): ReactElement {
       </View>
       <Notice icon="lock" tone="primary" message={t('about.privacy')} />
       <Notice message={t('about.reviewNote')} />
-      {CREDIT_SECTIONS.map(({ id, credits }) => (
-        <Section key={id} label={t(`about.sections.${id}`)}>
-          <ListCard>
-            {credits.map((credit) => (
-              <CreditRow key={credit.id} {...credit} />
-            ))}
-            {id === 'quran' && <TanzilNoticeRow />}
-          </ListCard>
-        </Section>
-      ))}
+      {CREDIT_SECTIONS.slice(0, VISIBLE_SECTION_COUNT).map(renderSection)}
+      <Deferred>{CREDIT_SECTIONS.slice(VISIBLE_SECTION_COUNT).map(renderSection)}</Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { AyahReference } from '../../../core/quran/ayahReference';
@@ -22,7 +22,11 @@ interface AyahPreviewProps extends AyahReference {
 }
 
 /** An ayah in a list of search results or bookmarks. It opens the reader there. */
-export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElement {
+export const AyahPreview = memo(function AyahPreview({
+  surah,
+  ayah,
+  query,
+}: AyahPreviewProps): ReactElement {
   const { language } = useFormatters();
   const { translationId } = useSettings();
   const openReader = useOpenReader();
@@ -51,4 +55,4 @@ export function AyahPreview({ surah, ayah, query }: AyahPreviewProps): ReactElem
       )}
     </Pressable>
   );
-}
+});

@@ -30,7 +30,7 @@ export const BookmarkCard = memo(function BookmarkCard({
         <AyahPreview surah={bookmark.surah} ayah={bookmark.ayah} />
         <View className="py-1">
           {bookmark.note ? (
-            <Text className="px-4 pt-2" style={{ writingDirection: 'auto' }}>
+            <Text isUserText className="px-4 pt-2">
               {bookmark.note}
             </Text>
           ) : null}

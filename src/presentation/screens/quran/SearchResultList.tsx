@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import {
   formatReference,
@@ -20,8 +19,12 @@ import { AyahPreview } from './AyahPreview';
 import { SurahRow } from './SurahRow';
 import { TranslationSheet } from './TranslationOptions';
 
-/** Most result lists are replaced by the next keystroke, so few rows are drawn ahead. */
-const DRAW_DISTANCE = 100;
+/**
+ * Most result lists are replaced by the next keystroke, so few rows are rendered ahead. FlatList
+ * paints its first batch in one pass, where FlashList measures and renders several times.
+ */
+const BATCH_ROW_COUNT = 4;
+const WINDOW_VIEWPORT_COUNT = 5;
 
 type ResultItem =
   | { kind: 'notice'; message: string }
@@ -107,14 +110,15 @@ export const SearchResultList = memo(function SearchResultList({
   return (
     <>
       {items.length > 0 ? (
-        <FlashList
+        <FlatList
           // A new list starts at the top and renders only the rows that are visible.
           key={query}
           data={items}
-          drawDistance={DRAW_DISTANCE}
+          initialNumToRender={BATCH_ROW_COUNT}
+          maxToRenderPerBatch={BATCH_ROW_COUNT}
+          windowSize={WINDOW_VIEWPORT_COUNT}
           renderItem={renderItem}
           keyExtractor={getItemKey}
-          getItemType={(item) => item.kind}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
         />

@@ -28,6 +28,7 @@ export const PhraseHeading = memo(function PhraseHeading({
   if (!phraseId) {
     return (
       <Text
+        isUserText
         variant={isShort ? 'rowTitle' : 'headline'}
         align="center"
         numberOfLines={isShort ? 3 : 4}

@@ -10,6 +10,11 @@ test('Settings shows the version and opens the credits', async () => {
   expect(await screen.findByText('Translation by Talal Itani, ClearQuran.com')).toBeOnTheScreen();
 });
 
+test.each(['World Magnetic Model 2025', 'Unicode CLDR'])('credits %s', async (name) => {
+  await renderApp({ path: 'about' });
+  expect(await screen.findByText(name)).toBeOnTheScreen();
+});
+
 test('shows the notice of Tanzil', async () => {
   await renderApp({ path: 'about' });
   await press(/^Tanzil’s notice/);
