@@ -5,7 +5,7 @@ import { countCharacters } from '../text/countCharacters';
 import { parseWholeNumber } from '../text/parseNumber';
 import { dateTimeSchema } from '../time/isoDate';
 
-export const PHRASE_IDS = [
+const PHRASE_IDS = [
   'subhanAllah',
   'alhamdulillah',
   'allahuAkbar',
@@ -20,8 +20,8 @@ export const PRESET_IDS = ['afterPrayer', ...PHRASE_IDS] as const;
 
 export const DEFAULT_TARGET = 33;
 export const COMMON_TARGETS = [DEFAULT_TARGET, 99];
-export const MAX_TARGET = 9999;
-export const MAX_LABEL_LENGTH = 80;
+const MAX_TARGET = 9999;
+const MAX_LABEL_LENGTH = 80;
 
 const INVALID_TARGET_KEY = 'tasbih.target.invalid' satisfies ParseKeys;
 const targetSchema = z

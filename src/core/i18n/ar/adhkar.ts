@@ -15,8 +15,8 @@ export const adhkar: Translation<typeof source> = {
   repeat_many: '{{count}} مرة',
   repeat_other: '{{count}} مرة',
   remaining: 'بقي {{remainingCount}}',
-  tally: '{{value}} من {{repeat}}',
-  takeBack: 'التراجع عن مرة من الذكر {{position}}',
+  countOfRepeat: '{{value}} من {{repeat}}',
+  decrement: 'التراجع عن مرة من الذكر {{position}}',
   finished: { MORNING: 'تمّت أذكار الصباح.', EVENING: 'تمّت أذكار المساء.' },
   note: 'الألفاظ كما في «حصن المسلم»، وقد يجمع بين أكثر من رواية. ويختلف أهل العلم في درجة بعضها. ولم تخضع ترجمة المعاني لمراجعة علمية.',
   names: {

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const tasbih: Translation<typeof source> = {
   title: 'المسبحة',
   ofTarget: 'من {{target}}',
-  tally: '{{value}} من {{target}}',
+  countOfTarget: '{{value}} من {{target}}',
   hint: 'المس أي موضع للعدّ',
   targetReached: 'بلغت العدد، ويمكنك المتابعة.',
   sequenceFinished: 'تمّ التسبيح.',

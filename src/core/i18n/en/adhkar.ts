@@ -8,8 +8,8 @@ export const adhkar = {
   repeat_one: 'Once',
   repeat_other: '{{count}} times',
   remaining: '{{remainingCount}} more',
-  tally: '{{value}} of {{repeat}}',
-  takeBack: 'Take back one count of dhikr {{position}}',
+  countOfRepeat: '{{value}} of {{repeat}}',
+  decrement: 'Take back one count of dhikr {{position}}',
   finished: {
     MORNING: 'That was the last of the morning adhkar.',
     EVENING: 'That was the last of the evening adhkar.',

@@ -1,7 +1,7 @@
 export const tasbih = {
   title: 'Tasbih',
   ofTarget: 'of {{target}}',
-  tally: '{{value}} of {{target}}',
+  countOfTarget: '{{value}} of {{target}}',
   hint: 'Tap anywhere to count',
   targetReached: 'Target reached. You can keep counting.',
   sequenceFinished: 'The sequence is complete.',

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 
 import { FeatureTile } from '../../components/FeatureTile';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useQuranPreload } from '../quran/useQuranPreload';
 import { OpenPalmsIcon } from './OpenPalmsIcon';
 
 export function AdhkarTile(): ReactElement {
+  // Both lists begin with Quranic passages.
+  useQuranPreload('text');
   const { t } = useFormatters();
   const navigation = useNavigation();
   return (

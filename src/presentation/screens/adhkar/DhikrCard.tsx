@@ -18,7 +18,7 @@ interface DhikrCardProps {
   onFinish: (index: number) => void;
 }
 
-function Tally({ count, repeat }: { count: number; repeat: number }): ReactElement {
+function CountProgress({ count, repeat }: { count: number; repeat: number }): ReactElement {
   const { t } = useFormatters();
   const isFinished = count >= repeat;
   return (
@@ -34,7 +34,7 @@ function Tally({ count, repeat }: { count: number; repeat: number }): ReactEleme
         />
       )}
       <Text isTabular variant="rowTitle" weight="bold" color={isFinished ? 'onPrimary' : 'primary'}>
-        {t('adhkar.tally', { value: count, repeat })}
+        {t('adhkar.countOfRepeat', { value: count, repeat })}
       </Text>
     </View>
   );
@@ -69,7 +69,7 @@ export const DhikrCard = memo(function DhikrCard({
           <Text weight="semibold" className="flex-1">
             {findDhikrName(t, dhikr.id)}
           </Text>
-          {/* The tally of a long dhikr is below the screen's edge, so the badge counts down too. */}
+          {/* The count of a long dhikr is below the screen's edge, so the badge counts down too. */}
           <Badge
             icon={remainingCount === 0 ? 'check' : undefined}
             label={
@@ -84,7 +84,7 @@ export const DhikrCard = memo(function DhikrCard({
           {formatDhikrSources(t, dhikr)}
         </Text>
         <View className="flex-row pe-[52px] pt-1">
-          <Tally count={count} repeat={dhikr.repeat} />
+          <CountProgress count={count} repeat={dhikr.repeat} />
         </View>
       </Pressable>
       {/* A sibling above the card, because a control must not contain another. */}
@@ -92,7 +92,7 @@ export const DhikrCard = memo(function DhikrCard({
         <IconButton
           icon="minus"
           variant="muted"
-          label={t('adhkar.takeBack', { position })}
+          label={t('adhkar.decrement', { position })}
           isDisabled={count === 0}
           onPress={() => onChangeCount(dhikr, -1)}
         />

@@ -13,6 +13,9 @@ import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DhikrCard } from './DhikrCard';
 
+/** A card is about as tall as the screen, so this renders at most one ahead. */
+const DRAW_DISTANCE = 200;
+
 interface DhikrListProps {
   listKey: AdhkarListKey;
   adhkar: Dhikr[];
@@ -53,6 +56,7 @@ export function DhikrList({ listKey, adhkar, counts }: DhikrListProps): ReactEle
     <FlashList
       ref={listRef}
       data={adhkar}
+      drawDistance={DRAW_DISTANCE}
       extraData={counts}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       keyExtractor={({ id }) => id}

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { Dhikr } from '../../../data/content/adhkar/Dhikr';
 import { loadPassage } from '../../../data/content/adhkar/loadPassage';
 import { ArabicText } from '../../components/ArabicText';
-import { LatinText } from './LatinText';
 import { useSettings } from '../../hooks/useSettings';
+import { LatinText } from './LatinText';
 import { useAdhkarDisplay } from './useAdhkarDisplay';
 
 const OPENING_SCALE = 0.8;

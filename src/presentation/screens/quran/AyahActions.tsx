@@ -69,14 +69,14 @@ function BookmarkToggle({ reference }: { reference: AyahReference }): ReactEleme
   const bookmark = useRecords(bookmarkCollection)?.find((other) =>
     isSameReference(other, reference),
   );
-  const add = useDomainAction(addBookmark);
-  const remove = useDeleteBookmark();
+  const createBookmark = useDomainAction(addBookmark);
+  const deleteBookmark = useDeleteBookmark();
   return (
     <Pressable
       role="checkbox"
       aria-checked={bookmark !== undefined}
       aria-label={t('quran.reader.bookmark', { reference: formatReference(reference) })}
-      onPress={() => (bookmark ? remove(bookmark) : add(reference))}
+      onPress={() => (bookmark ? deleteBookmark(bookmark) : createBookmark(reference))}
       className={CONTROL_CLASS_NAME}
     >
       <Icon

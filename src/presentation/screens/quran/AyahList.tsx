@@ -15,6 +15,8 @@ import { useAnchoredList } from './useAnchoredList';
 
 /** The basmala is the first ayah of surah 1, and surah 9 has none. */
 const SURAHS_WITHOUT_BASMALA_HEADER = [1, 9];
+/** Shaping Quranic text is slow, so little of it is rendered outside the viewport. */
+const DRAW_DISTANCE = 200;
 
 interface AyahListProps {
   surah: number;
@@ -38,6 +40,7 @@ export function AyahList({ surah, targetAyah, onOpenSurah }: AyahListProps): Rea
     <FlashList
       key={listKey}
       {...listProps}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
         <AyahRow

@@ -13,6 +13,8 @@ import { SurahRow } from './SurahRow';
 import { useOpenReader } from './useOpenReader';
 
 const DRAW_DISTANCE = 150;
+/** FlashList's default batch of two rows takes four measuring passes to fill the screen. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 const LIST_KINDS = ['surahs', 'juz'] as const;
 
 type ListKind = (typeof LIST_KINDS)[number];
@@ -52,6 +54,7 @@ export const BrowseList = memo(function BrowseList(): ReactElement {
     <FlashList
       data={items}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       renderItem={renderItem}
       keyExtractor={(item) => `${item.kind}-${item.number}`}
       getItemType={(item) => item.kind}

@@ -18,14 +18,14 @@ interface NoteSheetProps {
 
 export function NoteSheet({ bookmark, onClose }: NoteSheetProps): ReactElement {
   const { t, language } = useFormatters();
-  const save = useDomainAction(saveBookmark);
+  const updateBookmark = useDomainAction(saveBookmark);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { note: bookmark.note ?? '' },
   });
   const length = countCharacters(useWatch({ control, name: 'note' }));
   const submitNote = handleSubmit(async ({ note }) => {
-    if (await save({ ...bookmark, note: note || undefined })) onClose();
+    if (await updateBookmark({ ...bookmark, note: note || undefined })) onClose();
   });
 
   return (

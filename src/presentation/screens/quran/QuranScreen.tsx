@@ -9,11 +9,14 @@ import { SearchField } from '../../components/SearchField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { BrowseList } from './BrowseList';
 import { SearchResultList } from './SearchResultList';
+import { useQuranPreload } from './useQuranPreload';
 
 /** One Latin letter matches nothing, and "Nothing found" would flash at the start of a search. */
 const INCOMPLETE_QUERY_PATTERN = /^[a-z]?$/i;
 
 export function QuranScreen(): ReactElement {
+  useQuranPreload('text');
+  useQuranPreload('search');
   const { t } = useFormatters();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');

@@ -11,16 +11,16 @@ import { useFormatters } from '../../hooks/useFormatters';
 export function useDeleteBookmark(): (bookmark: Bookmark) => Promise<void> {
   const { t } = useFormatters();
   const showSnackbar = useShowSnackbar();
-  const remove = useDomainAction(deleteBookmark);
-  const restore = useDomainAction(saveBookmark);
+  const removeBookmark = useDomainAction(deleteBookmark);
+  const restoreBookmark = useDomainAction(saveBookmark);
   return useCallback(
     async (bookmark) => {
-      if (!(await remove(bookmark))) return;
+      if (!(await removeBookmark(bookmark))) return;
       showSnackbar({
         message: t('quran.bookmarks.deleted', { reference: formatReference(bookmark) }),
-        onUndo: () => restore(bookmark),
+        onUndo: () => restoreBookmark(bookmark),
       });
     },
-    [remove, restore, showSnackbar, t],
+    [removeBookmark, restoreBookmark, showSnackbar, t],
   );
 }

@@ -25,7 +25,10 @@ export function PhraseSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   function describeCounter({ presetId, count, target }: TasbihCounter): string | undefined {
     if (count === 0) return presetId === 'afterPrayer' ? t('tasbih.sequence') : undefined;
-    return t('tasbih.tally', { value: formatInteger(count), target: formatInteger(target) });
+    return t('tasbih.countOfTarget', {
+      value: formatInteger(count),
+      target: formatInteger(target),
+    });
   }
 
   async function selectCounter(selectedKey: string): Promise<void> {

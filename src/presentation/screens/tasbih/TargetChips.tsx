@@ -18,12 +18,12 @@ export const TargetChips = memo(function TargetChips({
   target,
 }: TargetChipsProps): ReactElement {
   const { t, formatInteger } = useFormatters();
-  const update = useDomainAction(updateCounter);
+  const changeCounter = useDomainAction(updateCounter);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isCustom = !COMMON_TARGETS.includes(target);
 
   function saveTarget(nextTarget: number): Promise<boolean> {
-    return update(counterKey, () => ({ target: nextTarget }));
+    return changeCounter(counterKey, () => ({ target: nextTarget }));
   }
 
   return (

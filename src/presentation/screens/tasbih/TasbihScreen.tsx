@@ -19,18 +19,18 @@ export function TasbihScreen(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t, formatInteger } = useFormatters();
   const showSnackbar = useShowSnackbar();
-  const update = useDomainAction(updateCounter);
+  const changeCounter = useDomainAction(updateCounter);
   const { selectedCounter } = useTasbihCounters();
   const [isPhraseSheetOpen, setIsPhraseSheetOpen] = useState(false);
   const { key, presetId, count, target } = selectedCounter;
   const isSequence = presetId === 'afterPrayer';
 
   async function resetWithUndo(): Promise<void> {
-    if (!(await update(key, () => ({ count: 0 })))) return;
+    if (!(await changeCounter(key, () => ({ count: 0 })))) return;
     showSnackbar({
       message: t('tasbih.resetDone', { value: formatInteger(count) }),
       // Adds to the current count, so that taps made since the reset are kept.
-      onUndo: () => update(key, (counter) => ({ count: counter.count + count })),
+      onUndo: () => changeCounter(key, (counter) => ({ count: counter.count + count })),
     });
   }
 
