@@ -25,7 +25,7 @@ export const quran = {
   },
   search: {
     label: 'Search the Quran',
-    placeholder: 'Surah, 2:255 or any word',
+    placeholder: 'Surah, 2:255 or word',
     surahOutOfRange: 'The Quran has 114 surahs.',
     ayahOutOfRange: '{{name}} has {{ayahs}}.',
     emptyTitle: 'Nothing found',

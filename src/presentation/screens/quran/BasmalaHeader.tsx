@@ -10,7 +10,8 @@ export function BasmalaHeader(): ReactElement {
   const { colors } = useTheme();
   const basmala = useMemo(() => loadSurah(1, 'none').ayahs[0]?.arabic ?? '', []);
   return (
-    <View className="mx-4 mb-1 overflow-hidden rounded-card border border-border px-2 py-2">
+    // The last kasra hangs below its line, and the card clips its content.
+    <View className="mx-4 mb-1 overflow-hidden rounded-card border border-border px-2 pb-4 pt-1">
       <LinearGradient
         colors={[colors.primaryContainer, colors.surface]}
         style={StyleSheet.absoluteFill}

@@ -25,6 +25,7 @@ export const PhraseHeading = memo(function PhraseHeading({
   const { t, language } = useFormatters();
   const { height, fontScale } = useWindowDimensions();
   const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
+  const arabicFontSize = height < MIN_REGULAR_HEIGHT ? QURAN_FONT.size : REGULAR_FONT_SIZE;
   if (!phraseId) {
     return (
       <Text
@@ -42,12 +43,7 @@ export const PhraseHeading = memo(function PhraseHeading({
   return (
     <View>
       {/* The phrase is already large, so the system's font scale is divided out. */}
-      <ArabicText
-        isCentered
-        fontSize={
-          (isShort ? QURAN_FONT.size : REGULAR_FONT_SIZE) / Math.min(fontScale, MAX_FONT_SCALE)
-        }
-      >
+      <ArabicText isCentered fontSize={arabicFontSize / Math.min(fontScale, MAX_FONT_SCALE)}>
         {arabic}
       </ArabicText>
       {isTranslated && (
