@@ -9,5 +9,3 @@ export const deviceStateSchema = z.object({
   /** The device's zone when the user last set or confirmed the location. */
   acknowledgedTimezone: z.string().nullable(),
 });
-
-export type DeviceState = z.infer<typeof deviceStateSchema>;

@@ -89,14 +89,6 @@ export function getWeekRange(date: IsoDate, firstWeekday: number): DateRange {
   return { start, end: addDays(start, 6) };
 }
 
-export function getMonthRange(date: IsoDate): DateRange {
-  const { year, month } = getDateParts(date);
-  return {
-    start: createIsoDate({ year, month, day: 1 }),
-    end: createIsoDate({ year, month: month + 1, day: 0 }),
-  };
-}
-
 /** Returns noon on `date` in the device's zone, for libraries that read a `Date`'s local fields. */
 export function convertToDeviceDate(date: IsoDate): Date {
   const { year, month, day } = getDateParts(date);

@@ -5,5 +5,3 @@ export type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 /** The migration at index `n` upgrades schema version `n + 1` to `n + 2`. */
 export const MIGRATIONS: readonly Migration[] = [];
-
-export const SCHEMA_VERSION = MIGRATIONS.length + 1;
