@@ -5,7 +5,7 @@ import { countCharacters } from '../text/countCharacters';
 import { dateTimeSchema, isoDateSchema } from '../time/isoDate';
 
 export const MAX_ENTRY_LENGTH = 50_000;
-export const MAX_PROMPT_LENGTH = 200;
+const MAX_PROMPT_LENGTH = 200;
 
 function createTextSchema(maxLength: number, message: ParseKeys): z.ZodString {
   // Code points never outnumber code units, so most texts need no count.

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../text/normalizeSearchText';
 import type { IsoDate } from '../time/isoDate';
 
 const EXCERPT_WORD_COUNT = 36;
-const WORD_GROUP_SIZE = 16;
+const WORD_GROUP_SIZE = 8;
 const CONTEXT_WORD_COUNT = 5;
 const MAX_EXCERPT_WORD_LENGTH = 200;
 
@@ -32,11 +32,10 @@ export function splitWords(text: string): string[] {
 
 /** A query without letters or digits, such as an emoji, is searched literally. */
 export function parseSearchTerms(query: string): string[] {
-  return splitWords(normalizeSearchText(query) || query);
+  return query === '' ? [] : splitWords(normalizeSearchText(query) || query);
 }
 
 function listMatchedTerms(text: string, terms: readonly string[]): string[] {
-  if (terms.length === 0) return [];
   const normalizedText = normalizeSearchText(text);
   return terms.filter((term) => normalizedText.includes(term) || text.includes(term));
 }
@@ -48,7 +47,24 @@ function containsTerm(text: string, terms: readonly string[]): boolean {
 /** Every term must occur in the record's prompt or text, in any order. */
 export function matchesFilter(record: JournalRecord, { terms, endDate }: JournalFilter): boolean {
   if (endDate !== undefined && record.date > endDate) return false;
+  if (terms.length === 0) return true;
   return listMatchedTerms(`${record.prompt ?? ''} ${record.text}`, terms).length === terms.length;
+}
+
+/** Returns the first match from `startIndex`, or -1. Tests groups first: normalizing has a fixed cost. */
+function findMatchIndex(
+  words: readonly string[],
+  terms: readonly string[],
+  startIndex = 0,
+): number {
+  for (let index = startIndex; terms.length > 0 && index < words.length; index += WORD_GROUP_SIZE) {
+    const group = words.slice(index, index + WORD_GROUP_SIZE);
+    if (containsTerm(group.join(' '), terms)) {
+      const offset = group.findIndex((word) => containsTerm(word, terms));
+      if (offset >= 0) return index + offset;
+    }
+  }
+  return -1;
 }
 
 /** Joins `words` with spaces, and gives each word that contains a term its own segment. */
@@ -59,22 +75,13 @@ export function highlightWords(words: readonly string[], terms: readonly string[
     if (lastSegment?.isMatch === isMatch) lastSegment.text += text;
     else segments.push({ text, isMatch });
   }
+  let matchIndex = findMatchIndex(words, terms);
   words.forEach((word, index) => {
     if (index > 0) appendText(' ', false);
-    appendText(word, containsTerm(word, terms));
+    appendText(word, index === matchIndex);
+    if (index === matchIndex) matchIndex = findMatchIndex(words, terms, index + 1);
   });
   return segments;
-}
-
-/** Returns -1 if no word matches. Tests groups first, because each normalization has a fixed cost. */
-function findMatchIndex(words: readonly string[], terms: readonly string[]): number {
-  for (let index = 0; terms.length > 0 && index < words.length; index += WORD_GROUP_SIZE) {
-    const group = words.slice(index, index + WORD_GROUP_SIZE);
-    if (containsTerm(group.join(' '), terms)) {
-      return index + group.findIndex((word) => containsTerm(word, terms));
-    }
-  }
-  return -1;
 }
 
 /** Returns the start of `text`, or the passage that begins shortly before the first match. */

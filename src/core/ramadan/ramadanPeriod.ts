@@ -2,7 +2,7 @@ import { convertFromHijri, convertToHijri, RAMADAN_MONTH } from '../hijri/conver
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../time/isoDate';
 import type { FastLog, FastStatus, MoonSighting } from './ramadanSchemas';
 
-export const MIN_MONTH_LENGTH = 29;
+const MIN_MONTH_LENGTH = 29;
 export const MAX_MONTH_LENGTH = 30;
 /** Exceeds the distance by which `hijriAdjust` and an answer together can move an evening. */
 const SIGHTING_TOLERANCE_DAYS = 7;

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { CalendarEvent } from '../../../core/calendar/listEvents';
 import { Icon } from '../../components/Icon';
 
+export const EVENT_KINDS = ['DAY', 'NIGHT', 'MONTHLY'] as const;
+
 interface EventMarkerProps {
   kind: CalendarEvent['kind'];
   isOnPrimary?: boolean;

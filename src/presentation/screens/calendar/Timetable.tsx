@@ -11,6 +11,7 @@ import {
   type DateRange,
   type IsoDate,
 } from '../../../core/time/isoDate';
+import { Deferred } from '../../components/Deferred';
 import { Footnote } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TimezoneNote } from '../../components/TimezoneNote';
@@ -82,15 +83,28 @@ const TimetableRow = memo(function TimetableRow(props: TimetableRowProps): React
   );
 });
 
+function TimetableNotes({ range, settings }: Omit<TimetableProps, 'onSelect'>): ReactElement {
+  const { t } = useFormatters();
+  const hasEstimates = listDates(range).some(
+    (date) => calculatePrayerTimes(date, settings).estimatedTimeNames.length > 0,
+  );
+  return (
+    <View className="gap-1 px-1 pt-3">
+      {hasEstimates && <Footnote>{t('today.estimatedNote')}</Footnote>}
+      <TimezoneNote
+        timezone={settings.timezone}
+        instantMs={calculatePrayerTimes(range.start, settings).dhuhr}
+      />
+    </View>
+  );
+}
+
 /** The six times of each day in `range`, under column headings that stay in view. */
 export function Timetable({ range, settings, onSelect }: TimetableProps): ReactElement {
-  const { t, formatTimeName } = useFormatters();
+  const { formatTimeName } = useFormatters();
   const today = useToday();
   const classNames = useColumnClassNames();
   const dates = listDates(range);
-  const hasEstimates = dates.some(
-    (date) => calculatePrayerTimes(date, settings).estimatedTimeNames.length > 0,
-  );
   return (
     <View className="mx-2 flex-1 overflow-hidden rounded-t-card border border-b-0 border-border bg-surface">
       <View className="flex-row flex-wrap border-b border-border px-1 py-2.5">
@@ -122,13 +136,9 @@ export function Timetable({ range, settings, onSelect }: TimetableProps): ReactE
           />
         )}
         ListFooterComponent={
-          <View className="gap-1 px-1 pt-3">
-            {hasEstimates && <Footnote>{t('today.estimatedNote')}</Footnote>}
-            <TimezoneNote
-              timezone={settings.timezone}
-              instantMs={calculatePrayerTimes(range.start, settings).dhuhr}
-            />
-          </View>
+          <Deferred>
+            <TimetableNotes range={range} settings={settings} />
+          </Deferred>
         }
       />
     </View>

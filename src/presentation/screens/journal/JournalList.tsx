@@ -40,11 +40,15 @@ export function JournalList({
   const { tab, query, endDate } = journalQuery;
   const { t } = useFormatters();
   const list = useRef<FlatList<ListItem>>(null);
+  const scrollOffset = useRef(0);
   const filter = useMemo(() => ({ terms: parseSearchTerms(query), endDate }), [query, endDate]);
   const { result, loadMore, retry } = useJournalScan(COLLECTIONS[tab], filter);
   const items = useMemo(() => createListItems(result?.records ?? []), [result]);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  useEffect(() => {
+    // Scrolling forces a layout, which a list that is already at its top does not need.
+    if (scrollOffset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   const { terms } = result?.filter ?? filter;
   const renderItem = useCallback(
@@ -89,6 +93,7 @@ export function JournalList({
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={5}
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

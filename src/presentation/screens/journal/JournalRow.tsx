@@ -9,7 +9,7 @@ import {
   type JournalRecord,
   type TextSegment,
 } from '../../../core/journal/journalSearch';
-import { getDateParts } from '../../../core/time/isoDate';
+import { getDateParts, type IsoDate } from '../../../core/time/isoDate';
 import { journalEntryCollection } from '../../../data/collections/journal';
 import { Text, type TextProps } from '../../components/Text';
 import { useFormatters, useLanguage } from '../../hooks/useFormatters';
@@ -44,6 +44,20 @@ function HighlightedText({
   );
 }
 
+const DateBadge = memo(function DateBadge({ date }: { date: IsoDate }): ReactElement {
+  const { formatDate } = useFormatters();
+  return (
+    <View className="min-w-12 items-center self-start rounded-[14px] bg-surface-muted px-1.5 py-1.5">
+      <Text variant="small" color="textSecondary">
+        {formatDate(date, 'weekdayShort')}
+      </Text>
+      <Text variant="screenTitle" isTabular>
+        {getDateParts(date).day}
+      </Text>
+    </View>
+  );
+});
+
 interface JournalRowProps {
   record: JournalRecord;
   terms: readonly string[];
@@ -70,14 +84,7 @@ export const JournalRow = memo(function JournalRow({
 
   const content = (
     <>
-      <View className="min-w-12 items-center self-start rounded-[14px] bg-surface-muted px-1.5 py-1.5">
-        <Text variant="small" color="textSecondary">
-          {formatDate(date, 'weekdayShort')}
-        </Text>
-        <Text variant="screenTitle" isTabular>
-          {getDateParts(date).day}
-        </Text>
-      </View>
+      <DateBadge date={date} />
       <View className="flex-1 justify-center gap-0.5">
         {prompt ? (
           <HighlightedText

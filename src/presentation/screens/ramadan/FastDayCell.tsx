@@ -21,6 +21,22 @@ interface FastDayCellProps {
   onSelect: (date: IsoDate) => void;
 }
 
+const DayHeading = memo(function DayHeading({
+  day,
+  status,
+}: Pick<FastDayCellProps, 'day' | 'status'>): ReactElement {
+  const style = status && STATUS_STYLES[status];
+  const tone = style && TONES[style.tone];
+  return (
+    <View className="flex-row items-center gap-1 pt-1">
+      <Text variant="rowTitle" weight="bold" color={tone?.color}>
+        {day}
+      </Text>
+      {style && <Icon source={style.icon} size={11} color={tone?.color} />}
+    </View>
+  );
+});
+
 export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): ReactElement {
   const { date, day, status, isToday, isEid, settings, onSelect } = props;
   const { t, formatDate, formatTimeParts } = useFormatters();
@@ -37,8 +53,7 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
     status ? t(`ramadan.statuses.${status}`) : t('ramadan.status.none'),
     ...(isToday ? [t('common.today')] : []),
   ].join(t('common.listSeparator'));
-  const style = status && STATUS_STYLES[status];
-  const tone = style && TONES[style.tone];
+  const tone = status && TONES[STATUS_STYLES[status].tone];
   const borderClassName = isToday ? 'border-2 border-primary' : 'border border-border p-px';
   return (
     <Pressable
@@ -47,12 +62,7 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
       onPress={() => onSelect(date)}
       className={`min-h-11 flex-1 items-center rounded-[14px] active:opacity-60 ${borderClassName} ${tone?.className ?? 'bg-surface'}`}
     >
-      <View className="flex-row items-center gap-1 pt-1">
-        <Text variant="rowTitle" weight="bold" color={tone?.color}>
-          {day}
-        </Text>
-        {style && <Icon source={style.icon} size={11} color={tone?.color} />}
-      </View>
+      <DayHeading day={day} status={status} />
       <Text variant="small" weight="regular" color="textSecondary" align="center">
         {dateText}
       </Text>
