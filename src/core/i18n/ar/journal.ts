@@ -28,7 +28,7 @@ export const journal: Translation<typeof source> = {
   },
   editor: {
     text: 'خاطرتك',
-    placeholder: 'اكتب ما شئت، قليلًا أو كثيرًا.',
+    placeholder: 'اكتب ما شئت، قليلًا أو كثيرًا',
     changeDate: 'تغيير التاريخ',
     delete: 'حذف الخاطرة',
     intention: 'نيتك: \u2068{{text}}\u2069',

@@ -25,7 +25,7 @@ export const journal = {
   },
   editor: {
     text: 'Your reflection',
-    placeholder: 'Write as much or as little as you like.',
+    placeholder: 'Write as much or as little as you like',
     changeDate: 'Change date',
     delete: 'Delete entry',
     intention: 'Your intention: {{text}}',

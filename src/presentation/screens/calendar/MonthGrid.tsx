@@ -1,13 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getColumnIndex, listColumnWeekdays } from '../../../core/calendar/gridColumns';
 import type { CalendarEvent } from '../../../core/calendar/listEvents';
-import { isDateInRange, listDates, type DateRange, type IsoDate } from '../../../core/time/isoDate';
+import {
+  getWeekday,
+  isDateInRange,
+  listDates,
+  type DateRange,
+  type IsoDate,
+} from '../../../core/time/isoDate';
 import { Text } from '../../components/Text';
+import { useOrderedWeekdays } from '../../components/WeekdayPicker';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalePreferences } from '../../hooks/useLocalePreferences';
 import { CELL_WIDTH_PERCENT, DayCell } from './DayCell';
 import { EVENT_KINDS, EventMarker } from './EventMarker';
 
@@ -16,10 +21,10 @@ const MIN_GUTTER_WIDTH = 352;
 
 const WeekdayHeadings = memo(function WeekdayHeadings(): ReactElement {
   const { formatWeekday } = useFormatters();
-  const { firstWeekday } = useLocalePreferences();
+  const weekdays = useOrderedWeekdays();
   return (
     <View aria-hidden className="flex-row pb-2">
-      {listColumnWeekdays(firstWeekday).map((weekday) => (
+      {weekdays.map((weekday) => (
         <Text
           key={weekday}
           variant="small"
@@ -60,8 +65,7 @@ interface MonthGridProps {
 export function MonthGrid({ range, events, onSelect }: MonthGridProps): ReactElement {
   const today = useToday();
   const isNarrow = useWindowDimensions().width < MIN_GUTTER_WIDTH;
-  const { firstWeekday } = useLocalePreferences();
-  const firstColumnIndex = getColumnIndex(range.start, firstWeekday);
+  const firstColumnIndex = useOrderedWeekdays().indexOf(getWeekday(range.start));
   return (
     <View
       className={`rounded-card border border-border bg-surface py-3 ${isNarrow ? '-mx-3' : 'px-1'}`}
