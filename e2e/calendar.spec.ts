@@ -11,7 +11,7 @@ test('opens the planner at the date of an added amal', async ({ page }) => {
 
 test('keeps the timetable headings in view at the end of the month', async ({ page }) => {
   await openApp(page, 'calendar');
-  await getControl(page, 'Timetable', 'radio').click();
+  await getControl(page, 'Times', 'radio').click();
   await page.getByText('30 Sun').scrollIntoViewIfNeeded();
   await expect(page.getByText('Sunrise').filter({ visible: true }).last()).toBeInViewport();
 });

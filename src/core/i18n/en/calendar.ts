@@ -1,6 +1,6 @@
 export const calendar = {
   title: 'Hijri calendar',
-  views: { label: 'View', month: 'Month', timetable: 'Timetable', events: 'Events' },
+  views: { label: 'View', month: 'Month', timetable: 'Times', events: 'Events' },
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   previousYear: 'Previous year',

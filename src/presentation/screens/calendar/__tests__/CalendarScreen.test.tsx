@@ -43,7 +43,7 @@ it("shows a day's prayer times", async () => {
 
 it("lists a day's six times in the timetable", async () => {
   await renderApp({ path });
-  await press('Timetable', 'radio');
+  await press('Times', 'radio');
   expect(getButton(/^2 Sun/)).toHaveTextContent(/10 Jan06:0108:0312:0813:5616:1318:08$/);
 });
 
