@@ -85,3 +85,19 @@ test('returns to the same ayah after scrolling away from it', async ({ page }) =
   await goToAyah(page, '100');
   await expectAyahAtTop(page, '2:100');
 });
+
+test('scrolls to the last search result, and starts the next search at the top', async ({
+  page,
+}) => {
+  await openApp(page, 'quran');
+  const searchField = getControl(page, 'Search the Quran', 'textbox');
+  await searchField.fill('Thamud');
+  await getControl(page, /^Al-A.raf 7:73/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getControl(page, /^Ash-Shams 91:11/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+
+  await searchField.fill('Moses');
+  await expect(getControl(page, /^Al-Baqarah 2:51/)).toBeInViewport();
+});

@@ -24,7 +24,12 @@ function formatSubtitle(t: Formatters['t'], surah: number): string {
   const last = findJuz({ surah, ayah: count });
   const juzText =
     first === last ? t('quran.juzNumber', { juz: first }) : t('quran.juzRange', { first, last });
-  return [t('quran.surahNumber', { surah }), t('quran.ayahCount', { count }), juzText].join(' · ');
+  return (
+    [t('quran.surahNumber', { surah }), t('quran.ayahCount', { count }), juzText]
+      // A narrow header wraps between the parts, never between a word and its number.
+      .map((part) => part.replace(/ /g, '\u00a0'))
+      .join(' · ')
+  );
 }
 
 function Reader({ surah, ayah }: QuranRouteParams['QuranReader']): ReactElement {
