@@ -1,7 +1,8 @@
 import type { TaskInput } from '../../core/planner/taskSchema';
 import { recurringTaskCollection, taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createSave, type AppliedChange } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
+import { createSave } from './recordWrites';
 import { createRecurringTask, createTask } from './taskWrites';
 
 /** Adds a one-off task, or a recurring task if `input.recurrence` is set. */

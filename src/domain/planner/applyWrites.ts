@@ -1,9 +1,6 @@
-import type { Task } from '../../core/planner/taskSchema';
-import { taskCollection } from '../../data/collections/planner';
-import type { RecordCollection, StoredRecord } from '../../data/storage/Collection';
-import { getRecordPartition } from '../../data/storage/partitions';
 import type { Repository } from '../../data/storage/Repository';
 import { getCacheKey } from '../../data/storage/storageKeys';
+import type { RecordWrite } from './recordWrites';
 
 export interface AppliedChange {
   writeCount: number;
@@ -11,49 +8,20 @@ export interface AppliedChange {
   undo(): Promise<unknown>;
 }
 
-export interface RecordWrite {
-  collection: RecordCollection<StoredRecord>;
-  partition: string;
-  id: string;
-  /** Undefined deletes the record. */
-  record: StoredRecord | undefined;
-  /** True if the write takes a task out of the plan. */
-  isRemoval: boolean;
-}
+type KeyWrites = [RecordWrite, ...RecordWrite[]];
 
-export function createSave<Item extends StoredRecord>(
-  collection: RecordCollection<Item>,
-  record: Item,
-): RecordWrite {
-  const partition = getRecordPartition(collection, record);
-  const validRecord = collection.schema.parse(record);
-  return { collection, partition, id: record.id, record: validRecord, isRemoval: false };
-}
-
-export function createDeletion<Item extends StoredRecord>(
-  collection: RecordCollection<Item>,
-  record: Item,
-): RecordWrite {
-  const partition = getRecordPartition(collection, record);
-  return { collection, partition, id: record.id, record: undefined, isRemoval: true };
-}
-
-/** Deletes a one-off task, and stores an occurrence as skipped so that it is not derived again. */
-export function createTaskRemoval(task: Task): RecordWrite {
-  if (!task.seriesId) return createDeletion(taskCollection, task);
-  return { ...createSave(taskCollection, { ...task, isSkipped: true }), isRemoval: true };
-}
-
-function groupByKey(writes: RecordWrite[]): [RecordWrite, ...RecordWrite[]][] {
-  const groups = new Map<string, [RecordWrite, ...RecordWrite[]]>();
+function groupByKey(writes: RecordWrite[]): KeyWrites[] {
+  const groups = new Map<string, KeyWrites>();
   for (const write of writes) {
     const key = getCacheKey(write.collection, write.partition);
-    groups.set(key, [write, ...(groups.get(key) ?? [])]);
+    const group = groups.get(key);
+    if (group) group.push(write);
+    else groups.set(key, [write]);
   }
   return [...groups.values()];
 }
 
-/** Updates each key once, and appends the inverse of each applied write to `inverseWrites`. */
+/** Updates each key once, and prepends the inverse of each applied write to `inverseWrites`. */
 async function updateKeys(
   repository: Repository,
   writes: RecordWrite[],
@@ -62,7 +30,7 @@ async function updateKeys(
   for (const group of groupByKey(writes)) {
     await repository.update(group[0].collection, group[0].partition, (records) => {
       const recordsById = new Map(records.map((record) => [record.id, record]));
-      for (const write of group.reverse()) {
+      for (const write of group) {
         inverseWrites.unshift({
           ...write,
           record: recordsById.get(write.id),
@@ -87,8 +55,13 @@ export async function applyWrites(
   const inverseWrites: RecordWrite[] = [];
   const removals = writes.filter(({ isRemoval }) => isRemoval);
   const additions = writes.filter(({ isRemoval }) => !isRemoval);
+  const groups = groupByKey(writes);
   try {
-    if (groupByKey(writes).length > 1 && removals.length > 0 && additions.length > 0) {
+    if (groups.length > 1 && removals.length > 0 && additions.length > 0) {
+      // A failed read must reject before the first removal, because a revert is not ordered.
+      await Promise.all(
+        groups.map(([write]) => repository.load(write.collection, write.partition)),
+      );
       await updateKeys(repository, additions, inverseWrites);
       await repository.flush();
       await updateKeys(repository, removals, inverseWrites);

@@ -5,8 +5,9 @@ import type { LocatedSettings } from '../../core/settings/settingsSchema';
 import { addDays, countDaysBetween, type IsoDate } from '../../core/time/isoDate';
 import { taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createSave, type AppliedChange } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
 import { loadPlannerDay } from './loadPlannerDay';
+import { createSave } from './recordWrites';
 import { createTask } from './taskWrites';
 
 /** Adds a one-off copy of `task` on the calendar date `date`. */

@@ -1,12 +1,12 @@
 import { createOccurrence, occursOn } from '../../core/planner/occurrences';
 import type { Task, TaskInput } from '../../core/planner/taskSchema';
-import { addDays, type IsoDate } from '../../core/time/isoDate';
+import type { IsoDate } from '../../core/time/isoDate';
 import { recurringTaskCollection, taskCollection } from '../../data/collections/planner';
 import { getRecordPartition } from '../../data/storage/partitions';
 import type { Repository } from '../../data/storage/Repository';
 import type { Services } from '../services/Services';
-import { applyWrites, createDeletion, createSave } from './applyWrites';
-import type { RecordWrite, AppliedChange } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
+import { createDeletion, createSave, createSeriesRemoval, type RecordWrite } from './recordWrites';
 import { createRecurringTask, createTask } from './taskWrites';
 
 /** Returns the stored occurrences of the series of `occurrence`, from its date on. */
@@ -30,11 +30,7 @@ async function listEndWrites(
 ): Promise<RecordWrite[]> {
   return (await repository.load(recurringTaskCollection))
     .filter((other) => other.seriesId === seriesId && (other.endDate ?? date) >= date)
-    .map((other) =>
-      other.startDate >= date
-        ? createDeletion(recurringTaskCollection, other)
-        : createSave(recurringTaskCollection, { ...other, endDate: addDays(date, -1) }),
-    );
+    .map((other) => createSeriesRemoval(other, date));
 }
 
 /** Deletes `occurrence` and the following ones, except those that are already completed. */

@@ -2,8 +2,8 @@ import { createOccurrence, findRecurringTask, occursOn } from '../../core/planne
 import type { Task, TaskInput } from '../../core/planner/taskSchema';
 import { recurringTaskCollection, taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createDeletion, createSave, createTaskRemoval } from './applyWrites';
-import type { AppliedChange } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
+import { createDeletion, createSave, createTaskRemoval } from './recordWrites';
 import { createRecurringTask, listReplacementWrites } from './taskWrites';
 
 /** Edits a one-off task or a single occurrence. `input.recurrence` turns it into a series. */

@@ -5,8 +5,9 @@ import type { LocatedSettings } from '../../core/settings/settingsSchema';
 import type { IsoDate } from '../../core/time/isoDate';
 import { taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
-import { applyWrites, createSave, type AppliedChange } from './applyWrites';
+import { applyWrites, type AppliedChange } from './applyWrites';
 import { loadPlannerDay } from './loadPlannerDay';
+import { createSave } from './recordWrites';
 import { listReplacementWrites } from './taskWrites';
 
 export interface MoveTarget extends PlannerSlot {

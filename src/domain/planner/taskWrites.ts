@@ -2,7 +2,7 @@ import type { RecurringTask, Recurrence, Task, TaskInput } from '../../core/plan
 import { taskCollection } from '../../data/collections/planner';
 import type { Services } from '../services/Services';
 import { getTimestamp } from '../time/getTimestamp';
-import { createSave, createTaskRemoval, type RecordWrite } from './applyWrites';
+import { createSave, createTaskRemoval, type RecordWrite } from './recordWrites';
 
 /** Returns a new one-off task that is not done. `input` can be an existing task. */
 export function createTask({ idGenerator, clock }: Services, input: TaskInput): Task {

@@ -203,6 +203,30 @@ describe('moving', () => {
       ]);
     });
 
+    test('keeps a series if the task that replaces it cannot be written', async () => {
+      const series = createTestSeries('Daily');
+      const services = createServices([], [series]);
+      services.storage.failingWriteKey = '2027-02';
+      const occurrence = createOccurrence(series, '2027-02-01');
+      await expect(editSeries(services, occurrence, occurrence)).rejects.toThrow('could not write');
+      expect(await loadBothDays(createTestServices({ storage: services.storage }))).toEqual([
+        'Daily',
+        'Daily',
+      ]);
+    });
+
+    test('keeps the moved task if its undo cannot be written', async () => {
+      const services = createServices([task]);
+      const { undo } = await moveTaskToDate(services, task, '2027-02-01');
+      await services.repository.flush();
+      services.storage.failingWriteKey = '2027-01';
+      await expect(undo()).rejects.toThrow('could not write');
+      expect(await loadBothDays(createTestServices({ storage: services.storage }))).toEqual([
+        '',
+        'X',
+      ]);
+    });
+
     test('loses no task if the old month cannot be written', async () => {
       const services = createServices([task]);
       services.storage.failingWriteKey = '2027-01';
