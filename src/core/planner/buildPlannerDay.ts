@@ -1,3 +1,4 @@
+import { calculatePrayerTimes } from '../prayer/calculatePrayerTimes';
 import type { TimeName } from '../prayer/prayerNames';
 import { findNextPrayer } from '../prayer/prayerTimeline';
 import type { LocatedSettings } from '../settings/settingsSchema';
@@ -95,14 +96,16 @@ export function buildPlannerDay(
 ): PlannerDay {
   const tasks = listTasksInRange(storedTasks, recurringTasks, getPlannerDayRange(date));
   const spans = listTaskSpans(tasks, settings);
+  const dayStartMs = calculatePrayerTimes(date, settings).fajr;
+  const dayEndMs = calculatePrayerTimes(addDays(date, 1), settings).fajr;
 
   function planTask(task: Task): PlannedTask | [] {
-    const slot = findTaskSlot(task, settings);
-    if (slot.plannerDate !== date && task.date !== date) return [];
     const span = spans.find((other) => other.task === task);
+    const startsInDay = span && span.startMs >= dayStartMs && span.startMs < dayEndMs;
+    if (task.date !== date && !startsInDay) return [];
     const nextPrayer = span && findNextPrayer(span.startMs, settings);
     return {
-      ...slot,
+      ...findTaskSlot(task, settings),
       task,
       startMs: span?.startMs,
       weekdays: findRecurringTask(recurringTasks, task)?.weekdays,

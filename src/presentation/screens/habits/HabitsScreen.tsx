@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Habit, HabitFields } from '../../../core/habits/habitSchema';
 import { getWeekRange, type IsoDate } from '../../../core/time/isoDate';
 import { habitCollection } from '../../../data/collections/habits';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -40,8 +41,10 @@ function DayContent({ date, isEmpty, onEdit }: DayContentProps): ReactElement {
       ) : (
         <DayHabits records={records} date={date} onEdit={onEdit} />
       )}
-      {week.start <= today && <WeekSummary records={records} week={week} />}
-      <ArchivedHabits habits={records.habits} onEdit={onEdit} />
+      <Deferred>
+        {week.start <= today && <WeekSummary records={records} week={week} />}
+        <ArchivedHabits habits={records.habits} onEdit={onEdit} />
+      </Deferred>
     </>
   );
 }

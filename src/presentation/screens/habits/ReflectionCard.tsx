@@ -21,7 +21,11 @@ export function ReflectionCard(reflection: WeekReflection): ReactElement {
         onPress={() => setDraft(reflection)}
         className="min-h-24 flex-row gap-3 rounded-card bg-accent-container p-4 active:opacity-70"
       >
-        <Text color={reflection.text ? 'text' : 'textSecondary'} className="flex-1">
+        <Text
+          isUserText={reflection.text !== ''}
+          color={reflection.text ? 'text' : 'textSecondary'}
+          className="flex-1"
+        >
           {visibleText}
         </Text>
         <View className="pt-1">

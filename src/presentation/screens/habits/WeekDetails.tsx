@@ -27,7 +27,7 @@ export function IntentionList({ intentions }: { intentions: Intention[] }): Reac
             <Text variant="caption" weight="semibold" color="accent">
               {formatDate(date, 'weekday')}
             </Text>
-            <Text>{text}</Text>
+            <Text isUserText>{text}</Text>
           </View>
         ))}
     </View>

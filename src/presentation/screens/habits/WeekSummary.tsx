@@ -41,7 +41,9 @@ export function WeekSummary({ records, week }: WeekProps): ReactElement {
               <Text variant="sectionLabel" color="textSecondary">
                 {t('habits.reflection.field')}
               </Text>
-              <Text numberOfLines={4}>{reflectionText}</Text>
+              <Text isUserText numberOfLines={4}>
+                {reflectionText}
+              </Text>
             </View>
           </>
         ) : null}

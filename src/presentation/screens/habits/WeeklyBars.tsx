@@ -31,8 +31,10 @@ const WeeklyBar = memo(function WeeklyBar({
       aria-label={t('habits.week.proportion', { name, completedDayCount, activeDayCount })}
       className="gap-1.5"
     >
-      <View className="flex-row items-end gap-3">
-        <Text className="flex-1">{name}</Text>
+      <View className="flex-row items-end justify-between gap-3">
+        <Text isUserText className="shrink">
+          {name}
+        </Text>
         <Text weight="semibold" isTabular>{`${completedDayCount}/${activeDayCount}`}</Text>
       </View>
       <Svg width="100%" height={BAR_HEIGHT}>

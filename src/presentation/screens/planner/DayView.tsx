@@ -1,36 +1,37 @@
 import { useDeferredValue, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { listDayTasks, type PlannerDay } from '../../../core/planner/buildPlannerDay';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
+import type { IsoDate } from '../../../core/time/isoDate';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { CopyDayButton } from './CopyDayButton';
 import { DragScrollView } from './drag/DragScrollView';
+import { estimateInitialView } from './estimateInitialView';
 import { BeforeFajrSection, IntervalSection } from './IntervalSection';
 import { getTimelinePhase } from './TimelineRow';
-
-/** Enough cards to fill a screen. A longer day renders the rest after its first paint. */
-const INITIAL_CARD_COUNT = 10;
 
 interface DayViewProps {
   day: PlannerDay;
   settings: LocatedSettings;
 }
 
-/** Opens at the current interval, if `day` contains it. */
+/** Opens at the current interval, if `day` contains it. Off-screen rows follow the first paint. */
 export function DayView({ day, settings }: DayViewProps): ReactElement {
   const { date, beforeFajrTasks, intervals } = day;
   const currentEvent = useCurrentEvent(settings);
-  const currentIndex = intervals.findIndex(({ startMs }) => startMs === currentEvent.instantMs);
-  const dayTasks = listDayTasks(day);
-  const isPartial = useDeferredValue(date, '') !== date && dayTasks.length > INITIAL_CARD_COUNT;
-  const firstTasks =
-    currentIndex < 0 ? dayTasks : intervals.slice(currentIndex).flatMap(({ tasks }) => tasks);
-  const visibleTasks = isPartial ? firstTasks.slice(0, INITIAL_CARD_COUNT) : undefined;
+  const currentInterval = intervals.find(({ startMs }) => startMs === currentEvent.instantMs);
+  const initialView = estimateInitialView(day, currentInterval?.interval, useWindowDimensions());
+  const paintedDate = useDeferredValue<IsoDate | null>(date, null);
+  const isPartial = paintedDate !== date;
+  const visibleTasks = isPartial ? initialView.tasks : undefined;
+  // After a change of date, updating a mounted interval costs less than mounting it again.
+  const visibleIntervals = paintedDate ? intervals : intervals.slice(0, initialView.intervalCount);
 
   return (
     <DragScrollView
       day={day}
-      initialInterval={intervals[currentIndex]?.interval}
+      initialInterval={initialView.scrollTarget}
       isContentPartial={isPartial}
     >
       {beforeFajrTasks.length > 0 && (
@@ -40,7 +41,7 @@ export function DayView({ day, settings }: DayViewProps): ReactElement {
           phase={date <= currentEvent.date ? 'past' : 'future'}
         />
       )}
-      {intervals.map((plannedInterval) => (
+      {visibleIntervals.map((plannedInterval) => (
         <IntervalSection
           key={plannedInterval.interval}
           {...plannedInterval}
@@ -48,7 +49,9 @@ export function DayView({ day, settings }: DayViewProps): ReactElement {
           phase={getTimelinePhase(plannedInterval.startMs, currentEvent.instantMs)}
         />
       ))}
-      {dayTasks.length > 0 && <CopyDayButton day={day} settings={settings} />}
+      {!isPartial && listDayTasks(day).length > 0 && (
+        <CopyDayButton day={day} settings={settings} />
+      )}
     </DragScrollView>
   );
 }

@@ -56,7 +56,7 @@ function UnmemoizedTaskCard({ item, Handle }: TaskCardProps): ReactElement {
         onLongPress={() => runTaskAction('openMenu', item)}
         className={`min-h-14 flex-1 justify-center py-2 active:opacity-60 ${Handle ? '' : 'pe-3'}`}
       >
-        <Text variant="rowTitle" color={task.done ? 'textSecondary' : 'text'}>
+        <Text isUserText variant="rowTitle" color={task.done ? 'textSecondary' : 'text'}>
           {task.title}
         </Text>
         <View className="flex-row items-baseline gap-1.5">

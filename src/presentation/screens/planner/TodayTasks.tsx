@@ -20,9 +20,6 @@ import { TaskCard } from './TaskCard';
 import { getTimelinePhase, TimelineRow } from './TimelineRow';
 import { usePlannerDays } from './usePlannerDays';
 
-/** Cards per interval in the first paint. The rest are below the fold and render afterwards. */
-const INITIAL_CARD_COUNT = 2;
-
 interface TimelineProps {
   intervals: PlannedInterval[];
   currentStartMs: number;
@@ -32,10 +29,6 @@ function Timeline({ intervals, currentStartMs }: TimelineProps): ReactElement {
   const formatters = useFormatters();
   const { t, formatTimeName } = formatters;
   const [isEarlierVisible, setIsEarlierVisible] = useState(false);
-  const isPartial = useDeferredValue(
-    false,
-    intervals.some(({ tasks }) => tasks.length > INITIAL_CARD_COUNT),
-  );
   const earlierTaskCount = intervals
     .filter(({ startMs }) => startMs < currentStartMs)
     .flatMap(({ tasks }) => tasks).length;
@@ -73,11 +66,9 @@ function Timeline({ intervals, currentStartMs }: TimelineProps): ReactElement {
               title={formatTimeName(timeName, plannerDate)}
               isCurrent={phase === 'current'}
             />
-            {listTaskItems(tasks, plannerDate)
-              .slice(0, isPartial ? INITIAL_CARD_COUNT : undefined)
-              .map((item) => (
-                <TaskCard key={item.task.id} item={item} />
-              ))}
+            {listTaskItems(tasks, plannerDate).map((item) => (
+              <TaskCard key={item.task.id} item={item} />
+            ))}
           </TimelineRow>
         );
       })}
@@ -121,7 +112,10 @@ function TodayTaskList({ settings }: { settings: LocatedSettings }): ReactElemen
   );
 }
 
-export function TodayTasks({ settings }: { settings: LocatedSettings }): ReactElement {
+export function TodayTasks({ settings }: { settings: LocatedSettings }): ReactElement | null {
+  // Unlike `Deferred`, returning early also keeps the planner's modules out of start-up.
+  const hasPainted = useDeferredValue(true, false);
+  if (!hasPainted) return null;
   return (
     <TaskActionsProvider settings={settings}>
       <TodayTaskList settings={settings} />

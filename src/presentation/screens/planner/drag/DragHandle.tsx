@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,12 +11,15 @@ import { useDragController, useMeasuredView } from './DragContext';
 /** Below the 8 to 10 points at which a scroll view takes the touch on Android and iOS. */
 const ACTIVATION_DISTANCE = 5;
 
-/** A tap opens the task's menu and a vertical pan drags it. The rest of the card scrolls. */
-export function DragHandle({ item }: { item: TaskItem }): ReactElement {
-  const { t } = useFormatters();
-  const { runTaskAction } = useTaskActions();
-  const { startPointerY, offsetY, isDragging, startDrag, endDrag } = useDragController();
-  const viewRef = useMeasuredView(item.task.id);
+interface DragHandleProps {
+  item: TaskItem;
+}
+
+function DragDetector({
+  item,
+  children,
+}: DragHandleProps & { children: ReactElement }): ReactElement {
+  const { startPointerY, offsetY, startDrag, endDrag } = useDragController();
   const pickUpTask = (): void => startDrag(item);
 
   // `absoluteY` is used because the handle's own coordinates shift during auto-scroll.
@@ -41,18 +44,28 @@ export function DragHandle({ item }: { item: TaskItem }): ReactElement {
     },
   });
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <Pressable
-        ref={viewRef}
-        role="button"
-        aria-label={t('planner.task.options', { title: item.task.title })}
-        accessibilityHint={t('planner.task.optionsHint')}
-        onPress={() => !isDragging() && runTaskAction('openMenu', item)}
-        className="w-11 items-center justify-center active:bg-surface-muted"
-      >
-        <Icon source="grip-lines" size={15} color="outline" />
-      </Pressable>
-    </GestureDetector>
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
+}
+
+/** A tap opens the task's menu and a vertical pan drags it. The rest of the card scrolls. */
+export function DragHandle({ item }: DragHandleProps): ReactElement {
+  const { t } = useFormatters();
+  const { runTaskAction } = useTaskActions();
+  const { isDragging } = useDragController();
+  const viewRef = useMeasuredView(item.task.id);
+  // A gesture handler draws nothing and is slow to create, so it follows the card's first paint.
+  const isDraggable = useDeferredValue(true, false);
+  const button = (
+    <Pressable
+      ref={viewRef}
+      role="button"
+      aria-label={t('planner.task.options', { title: item.task.title })}
+      accessibilityHint={t('planner.task.optionsHint')}
+      onPress={() => !isDragging() && runTaskAction('openMenu', item)}
+      className="w-11 items-center justify-center active:bg-surface-muted"
+    >
+      <Icon source="grip-lines" size={15} color="outline" />
+    </Pressable>
   );
+  return isDraggable ? <DragDetector item={item}>{button}</DragDetector> : button;
 }

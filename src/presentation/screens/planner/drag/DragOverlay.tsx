@@ -101,7 +101,7 @@ export function DragOverlay({
       >
         <View className="flex-1 flex-row items-center gap-2 rounded-control border-2 border-primary bg-surface px-3.5">
           <Icon source={icon} size={13} color={color} />
-          <Text variant="rowTitle" numberOfLines={1} className="flex-1">
+          <Text isUserText variant="rowTitle" numberOfLines={1} className="flex-1">
             {plannedTask.task.title}
           </Text>
           <Icon source="grip-lines" size={15} color="primary" />

@@ -28,7 +28,7 @@ import { useInitialScroll } from './useInitialScroll';
 
 interface DragScrollViewProps {
   day: PlannerDay;
-  /** The interval to scroll to at first. */
+  /** The interval to scroll to at first. Undefined scrolls to the top. */
   initialInterval: Interval | undefined;
   /** While true, `initialInterval` is kept at the top as the content grows. */
   isContentPartial: boolean;
