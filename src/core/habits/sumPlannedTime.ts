@@ -1,6 +1,6 @@
 import { TASK_CATEGORIES, type Task, type TaskCategory } from '../planner/taskSchema';
 
-export interface PlannedTime {
+interface PlannedTime {
   category: TaskCategory;
   taskCount: number;
   totalMinutes: number;

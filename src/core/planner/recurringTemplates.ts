@@ -1,7 +1,7 @@
 import { FRIDAY, WEEKDAYS } from '../time/isoDate';
 import type { Recurrence, TaskDetails } from './taskSchema';
 
-export interface RecurringTemplate extends Omit<TaskDetails, 'title'> {
+interface RecurringTemplate extends Omit<TaskDetails, 'title'> {
   /** The key of its title under `planner.recurring.templates`. */
   name: 'quran' | 'kahf' | 'nap' | 'family';
   recurrence: Recurrence;

@@ -16,7 +16,7 @@ export const INTERVALS = [
   'ISHA_FAJR',
 ] as const;
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 export const MAX_DURATION_MINUTES = 1440;
 export const MAX_RELATIVE_OFFSET_MINUTES = 720;
 

@@ -78,10 +78,10 @@ export const habits = {
   },
   errors: {
     nameBlank: 'Give the habit a name.',
-    nameTooLong: 'Please keep the name to 60 characters.',
+    nameTooLong: 'Keep the name to 60 characters or fewer.',
     targetOutOfRange: 'Enter a whole number from 1 to 9,999.',
     noWeekday: 'Choose at least one day.',
     countOutOfRange: 'Enter a whole number from 0 to 99,999.',
-    reflectionTooLong: 'Please keep it to 10,000 characters.',
+    reflectionTooLong: 'Keep it to 10,000 characters or fewer.',
   },
 };

@@ -32,7 +32,7 @@ export function DeleteHabitButton({ habit, onDeleted }: DeleteHabitButtonProps):
     <>
       <Button
         variant="danger"
-        icon="trash"
+        icon="trash-can"
         label={t('common.actions.delete')}
         isBusy={status === 'deleting'}
         onPress={() => setStatus('confirming')}

@@ -43,7 +43,7 @@ function EndPauseButton({
   return (
     <Button
       variant={isCurrent ? 'tonal' : 'outline'}
-      icon={isCurrent ? 'play' : 'trash'}
+      icon={isCurrent ? 'play' : 'trash-can'}
       label={t(isCurrent ? 'pause.resume' : 'pause.remove')}
       onPress={() => {
         onClose();

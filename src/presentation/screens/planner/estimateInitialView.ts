@@ -15,7 +15,7 @@ interface Row {
   plannedTask?: PlannedTask;
 }
 
-export interface InitialView {
+interface InitialView {
   /** Undefined if the day opens at its top. */
   scrollTarget: Interval | undefined;
   /** The tasks of the first paint. */

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -47,14 +47,14 @@ function DragDetector({
   return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }
 
-/** A tap opens the task's menu and a vertical pan drags it. The rest of the card scrolls. */
-export function DragHandle({ item }: DragHandleProps): ReactElement {
+const HandleButton = memo(function HandleButton({
+  item,
+  isDraggable,
+}: DragHandleProps & { isDraggable: boolean }): ReactElement {
   const { t } = useFormatters();
   const { runTaskAction } = useTaskActions();
   const { isDragging } = useDragController();
   const viewRef = useMeasuredView(item.task.id);
-  // A gesture handler draws nothing and is slow to create, so it follows the card's first paint.
-  const isDraggable = useDeferredValue(true, false);
   const button = (
     <Pressable
       ref={viewRef}
@@ -68,4 +68,11 @@ export function DragHandle({ item }: DragHandleProps): ReactElement {
     </Pressable>
   );
   return isDraggable ? <DragDetector item={item}>{button}</DragDetector> : button;
+});
+
+/** A tap opens the task's menu and a vertical pan drags it. The rest of the card scrolls. */
+export function DragHandle({ item }: DragHandleProps): ReactElement {
+  // A gesture handler draws nothing and is slow to create or update, so both follow the paint.
+  const paintedItem = useDeferredValue<TaskItem | null>(item, null);
+  return <HandleButton item={paintedItem ?? item} isDraggable={paintedItem !== null} />;
 }
