@@ -23,6 +23,8 @@ async function pickValue(page: Page, value: string) {
 /** Opens the sample day, scrolled to Dhuhr. */
 async function openWeek(page: Page) {
   await openApp(page, 'planner', { sample: 'week' });
+  // The button is the last row to render, so the day has its full height.
+  await getControl(page, 'Copy this day to another date').waitFor();
   await getControl(page, /^Dhuhr – Asr, /).click({ trial: true });
   await getControl(page, /^Dhuhr – Asr, /).evaluate((node) => node.scrollIntoView());
   await expect(getControl(page, /^Fajr – Sunrise, /)).not.toBeInViewport();

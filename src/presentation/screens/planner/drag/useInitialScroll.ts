@@ -13,8 +13,8 @@ interface InitialScrollOptions {
 }
 
 /**
- * Scrolls to the target when `date` changes, and again when partial content is complete. Returns
- * the handler that cancels the second scroll once the user scrolls.
+ * Scrolls to the top when `date` changes, then to the target if there is one, and again when partial
+ * content is complete. Returns the handler that cancels those scrolls once the user scrolls.
  */
 export function useInitialScroll({
   scrollRef,
@@ -26,12 +26,15 @@ export function useInitialScroll({
 
   const scrollToTarget = useEffectEvent(async () => {
     const { top } = await measureTarget();
-    if (!hasUserScrolled.current) scrollRef.current?.scrollTo({ y: top, animated: false });
+    if (top > 0 && !hasUserScrolled.current) {
+      scrollRef.current?.scrollTo({ y: top, animated: false });
+    }
   });
 
   useEffect(() => {
     hasUserScrolled.current = false;
-  }, [date]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [date, scrollRef]);
 
   useEffect(() => {
     // The native view has its new content size by the next frame.
