@@ -27,6 +27,7 @@ const DATE_LOCALE_LOADERS: Record<Language, () => Locale> = {
   en: () => require('date-fns/locale/en-US').enUS,
   ar: () => require('date-fns/locale/ar').ar,
 };
+const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
 const REFERENCE_MONDAY = '2024-01-01';
 
 export interface TimeParts {
@@ -62,6 +63,9 @@ export function createFormatters(
   const language = resolveLanguage(settings.language, languageCodes);
   applyLanguage(language);
   const t = i18n.getFixedT(language);
+  // Calendars and week selectors format the same dates on every render.
+  const formattedDates = new Map<string, string>();
+  const groupSeparator = decimalSeparator === ',' ? '.' : ',';
 
   function splitClockTime(clockTime: ClockTime): TimeParts {
     if (uses24HourClock) return { digits: clockTime, period: null };
@@ -82,8 +86,14 @@ export function createFormatters(
   }
 
   function formatDate(date: IsoDate, style: DateStyle): string {
-    const locale = DATE_LOCALE_LOADERS[language]();
-    return format(convertToDeviceDate(date), t(`common.datePatterns.${style}`), { locale });
+    const cacheKey = `${style}/${date}`;
+    const text =
+      formattedDates.get(cacheKey) ??
+      format(convertToDeviceDate(date), t(`common.datePatterns.${style}`), {
+        locale: DATE_LOCALE_LOADERS[language](),
+      });
+    formattedDates.set(cacheKey, text);
+    return text;
   }
 
   function formatHijriMonth(month: number): string {
@@ -111,7 +121,8 @@ export function createFormatters(
       if (hours === 0) return minuteText;
       return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
     },
-    formatInteger: (value) => value.toLocaleString(decimalSeparator === ',' ? 'de-DE' : 'en-US'),
+    formatInteger: (value) =>
+      String(Math.round(value)).replace(THOUSANDS_BOUNDARY_PATTERN, groupSeparator),
     formatTimeName(timeName, date) {
       const isJumuah = timeName === 'dhuhr' && date !== undefined && getWeekday(date) === FRIDAY;
       return t(`common.timeNames.${isJumuah ? 'jumuah' : timeName}`);
