@@ -2,4 +2,4 @@ import { defineConfig } from '@playwright/test';
 
 import { previewConfig } from './e2e/support/previewConfig';
 
-export default defineConfig(previewConfig, { testDir: 'e2e' });
+export default defineConfig(previewConfig, { testDir: 'e2e', workers: '75%' });
