@@ -2,9 +2,10 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const SAMPLE_RATE_HZ = 22_050;
+/** The highest partial is 3,520 Hz, so a higher rate would only enlarge the app. */
+const SAMPLE_RATE_HZ = 8000;
 /** iOS replaces a notification sound of 30 seconds or more with its default. */
-const DURATION_SECONDS = 24;
+const DURATION_SECONDS = 22;
 const PEAK_AMPLITUDE = 0.8;
 const ATTACK_SECONDS = 0.012;
 const FADE_OUT_SECONDS = 1.5;
