@@ -1,6 +1,6 @@
 import { isRtlLanguage } from '../../core/i18n/languages';
 import type { PlannedTask, PlannerDay } from '../../core/planner/buildPlannerDay';
-import { getEventSlot, INTERVAL_TIME_NAMES, isSameSlot } from '../../core/planner/intervals';
+import { getEventSlot, isSameSlot } from '../../core/planner/intervals';
 import {
   findCurrentEvent,
   findNextPrayer,
@@ -16,6 +16,7 @@ import { getZonedDate } from '../../core/time/zonedTime';
 import { resolveWidgetTheme, WIDGET_PALETTES } from '../../core/widgets/widgetThemes';
 import type { WidgetViewModel, WidgetViewModels } from '../../core/widgets/WidgetViewModel';
 import type { Formatters } from '../i18n/createFormatters';
+import { formatInterval } from '../planner/formatInterval';
 
 const TODAY_URL = 'bayn://';
 const PLANNER_URL = 'bayn://planner';
@@ -110,19 +111,16 @@ function buildPrayerContents(
 }
 
 function buildTaskContent(
-  { settings, formatters: { t, formatTime, formatTimeName } }: WidgetContext<LocatedSettings>,
+  { settings, formatters }: WidgetContext<LocatedSettings>,
   nowMs: number,
   plannerDay: PlannerDay | undefined,
 ): Content | undefined {
+  const { t, formatTime } = formatters;
   const slot = getEventSlot(findCurrentEvent(nowMs, settings));
   const interval = plannerDay?.intervals.find((other) => isSameSlot(other, slot));
   if (!interval) return undefined;
 
-  const { start, end } = INTERVAL_TIME_NAMES[slot.interval];
-  const heading = t('planner.intervalName', {
-    start: formatTimeName(start, slot.plannerDate),
-    end: formatTimeName(end, slot.plannerDate),
-  });
+  const heading = formatInterval(formatters, slot);
   const caption = t('widgets.until', { time: formatTime(interval.endMs) });
   // Few rows fit, so finished tasks go last.
   const isOpen = ({ task }: PlannedTask): boolean => !task.done;

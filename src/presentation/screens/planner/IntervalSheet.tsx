@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { getSlotSpan, INTERVAL_TIME_NAMES, isSameSlot } from '../../../core/planner/intervals';
 import { INTERVALS } from '../../../core/planner/taskSchema';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
+import { formatInterval } from '../../../domain/planner/formatInterval';
 import { OptionCard } from '../../components/OptionCard';
 import { Sheet } from '../../components/Sheet';
 import { TIME_ICONS } from '../../components/timeIcons';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatInterval } from './formatTask';
 import { useTaskActions, type TaskItem } from './taskActions';
 
 interface IntervalSheetProps {

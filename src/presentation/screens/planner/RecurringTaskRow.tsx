@@ -6,10 +6,11 @@ import { isTimed } from '../../../core/planner/taskStart';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
 import { deleteSeries, editSeries } from '../../../domain/planner/editSeries';
+import { formatInterval } from '../../../domain/planner/formatInterval';
 import { SheetRow } from '../../components/SheetRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CATEGORY_STYLES } from './categoryStyles';
-import { formatInterval, formatTaskSummary } from './formatTask';
+import { formatTaskSummary } from './formatTask';
 import { TaskFormSheet } from './TaskFormSheet';
 import { useUndoableAction } from './useUndoableAction';
 

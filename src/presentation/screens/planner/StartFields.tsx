@@ -7,6 +7,7 @@ import { findTaskSlot, getTaskStartMs } from '../../../core/planner/taskStart';
 import { TIME_NAMES } from '../../../core/prayer/prayerNames';
 import { getZonedClockTime } from '../../../core/time/zonedTime';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
+import { formatInterval } from '../../../domain/planner/formatInterval';
 import { DateTimeField } from '../../components/DateTimeField';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
@@ -14,7 +15,6 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ChipField } from './ChipField';
-import { formatInterval } from './formatTask';
 import type { FieldGroupProps } from './taskForm';
 
 /** Explains the date, interval or time that follows from the chosen start. */

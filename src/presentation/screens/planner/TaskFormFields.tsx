@@ -6,12 +6,12 @@ import { applyFormChanges, convertToTaskInput } from '../../../core/planner/task
 import { INTERVALS, TASK_CATEGORIES } from '../../../core/planner/taskSchema';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
+import { formatInterval } from '../../../domain/planner/formatInterval';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FormTextField } from '../../components/FormTextField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { ChipField } from './ChipField';
-import { formatInterval } from './formatTask';
 import { RepeatFields } from './RepeatFields';
 import { StartFields } from './StartFields';
 import type { TaskForm } from './taskForm';

@@ -13,11 +13,11 @@ import type { TaskInput } from '../../../core/planner/taskSchema';
 import { findTaskSlot } from '../../../core/planner/taskStart';
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
+import { formatInterval } from '../../../domain/planner/formatInterval';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatInterval } from './formatTask';
 import { TaskFormFields } from './TaskFormFields';
 
 /** Keeps the sheet at its final height until the optional fields render. */
