@@ -12,14 +12,26 @@ export interface RowContentProps {
   subtitle?: string;
   icon?: IconSource;
   tone?: Tone;
+  /** True if `title` is the user's own words. */
+  isUserText?: boolean;
 }
 
-export function RowContent({ title, subtitle, icon, tone }: RowContentProps): ReactElement {
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  isUserText,
+}: RowContentProps): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
-        <Text variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
+        <Text
+          variant="rowTitle"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          isUserText={isUserText}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 export interface SheetProps {
   title: string;
+  /** True if `title` is the user's own words. */
+  isUserText?: boolean;
   subtitle?: string;
   onClose: () => void;
   /** Stays at the bottom, above the keyboard. */
@@ -18,7 +20,14 @@ export interface SheetProps {
 }
 
 /** A bottom sheet with scrolling content. It is open while mounted. */
-export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  isUserText,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useFormatters();
   const insets = useSafeAreaInsets();
   return (
@@ -29,6 +38,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
             <Text
               role="heading"
               variant="screenTitle"
+              isUserText={isUserText}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               numberOfLines={2}
             >
