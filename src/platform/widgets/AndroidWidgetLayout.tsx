@@ -1,3 +1,6 @@
+// The library calls these components without React, so React Compiler must not add its hook.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import {
   FlexWidget,
@@ -121,7 +124,7 @@ function TaskList({ viewModel, height }: PartProps & { height: number }): ReactE
   );
 }
 
-/** `height` is the widget's current height in dp. The library calls this without React: no hooks. */
+/** `height` is the widget's current height in dp. */
 export function AndroidWidgetLayout({
   viewModel,
   height,
