@@ -16,6 +16,7 @@ import {
   reminderNotificationSchema,
   type ReminderNotification,
 } from '../core/reminders/reminderNotificationSchema';
+import { DAY_MS } from '../core/time/isoDate';
 import { parseJson } from '../data/storage/parseJson';
 import { CHANNEL_IDS, CHIME_RESOURCE, getActionTitle, getCategoryId } from './notificationChannels';
 
@@ -32,6 +33,15 @@ type AndroidEnvironment = Extract<DeliveryEnvironment, { platform: 'android' }>;
 
 function isPassive({ reminderType }: ReminderNotification): boolean {
   return reminderType === 'NOTICE';
+}
+
+/**
+ * Android drops an app's new notifications while 24 to 50 of them are displayed, depending on the
+ * device, so each one removes itself. The Adhan supersedes its advance notice.
+ */
+function getDisplayDurationMs(reminder: ReminderNotification): number {
+  const { reminderType, prayerTimestampMs, triggerTimestampMs } = reminder;
+  return reminderType === 'ADVANCE' ? prayerTimestampMs - triggerTimestampMs : DAY_MS;
 }
 
 /** Android 7 has no channels, so each notification repeats its channel's importance and sound. */
@@ -79,6 +89,10 @@ function createAndroidOptions(
     smallIcon: 'notification_icon',
     visibility: AndroidVisibility.PUBLIC,
     defaults: [AndroidDefaults.VIBRATE],
+    // The title is relative to the trigger's time, which a reboot can leave hours in the past.
+    timestamp: reminder.triggerTimestampMs,
+    showTimestamp: true,
+    timeoutAfter: getDisplayDurationMs(reminder),
     pressAction: { id: 'default', launchActivity: 'default' },
     // Without `launchActivity`, an action does not open the app.
     actions: listReminderActions(reminder).map((action) => ({

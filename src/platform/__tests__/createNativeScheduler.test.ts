@@ -92,6 +92,9 @@ if (Platform.OS === 'android') {
     smallIcon: 'notification_icon',
     visibility: 1,
     defaults: [2],
+    timestamp: ASR_MS,
+    showTimestamp: true,
+    timeoutAfter: 86_400_000,
     pressAction: { id: 'default', launchActivity: 'default' },
   };
   const alarmOptions = {
@@ -128,6 +131,12 @@ if (Platform.OS === 'android') {
     expect(await schedule(gentle)).toEqual([
       createCall(gentle, android, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE),
     ]);
+  });
+
+  it('removes an advance notice at the prayer time', async () => {
+    const prayerTimestampMs = ASR_MS + 600_000;
+    const [[payload]] = await schedule({ ...gentle, reminderType: 'ADVANCE', prayerTimestampMs });
+    expect(payload.android?.timeoutAfter).toBe(600_000);
   });
 
   it('keeps the service and lights the screen without the full-screen permission', async () => {
