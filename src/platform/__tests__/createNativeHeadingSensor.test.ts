@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { calculateMagneticHeading } from '../../core/qibla/calculateMagneticHeading';
 import { createNativeHeadingSensor } from '../createNativeHeadingSensor';
+import { mockAppState } from './mockAppState';
 
 jest.mock('expo-sensors', () => {
   const createSensor = () => ({
@@ -21,7 +22,12 @@ function emitMeasurement(sensor: (typeof SENSORS)[number], [x, y, z]: number[]) 
   jest.mocked(sensor.addListener).mock.calls[0][0]({ x, y, z, timestamp: 1.5 });
 }
 
-beforeEach(() => jest.clearAllMocks());
+let emitAppState: ReturnType<typeof mockAppState>;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  emitAppState = mockAppState();
+});
 
 // The field is 20 µT northward, and 40 µT downward in the north or upward in the south.
 it.each([
@@ -62,6 +68,21 @@ it('removes both listeners on unsubscribe', () => {
   for (const sensor of SENSORS) {
     expect(jest.mocked(sensor.addListener).mock.results[0].value.remove).toHaveBeenCalledTimes(1);
   }
+});
+
+it('replaces both listeners on a return to the foreground', () => {
+  createNativeHeadingSensor().subscribe(jest.fn());
+  emitAppState('active');
+  for (const sensor of SENSORS) {
+    const { results } = jest.mocked(sensor.addListener).mock;
+    expect(results.map(({ value }) => value.remove.mock.calls.length)).toEqual([1, 0]);
+  }
+});
+
+it('does not restart after unsubscribe', () => {
+  createNativeHeadingSensor().subscribe(jest.fn())();
+  emitAppState('active');
+  expect(Magnetometer.addListener).toHaveBeenCalledTimes(1);
 });
 
 it('is available with both sensors', async () => {
