@@ -4,6 +4,8 @@ import type { AdhanAudio, Recording, RecordingSlot } from './adhanAudioSchema';
 import type { ReminderOccurrence } from './reminderNotificationSchema';
 
 export const SNOOZE_MINUTES = 5;
+const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
+const MIN_SUHOOR_LEAD_MS = MINUTE_MS;
 const MAX_ALARM_DELAY_MS = 10 * MINUTE_MS;
 
 export type ReminderAction = 'STOP' | 'SNOOZE' | 'PRAYED';
@@ -19,11 +21,17 @@ export function isAlarmLate({ triggerTimestampMs }: ReminderOccurrence, nowMs: n
   return nowMs - triggerTimestampMs > MAX_ALARM_DELAY_MS;
 }
 
+/** Returns 0 or less if no time is left: a suhoor alarm must ring again before Fajr. */
+export function getSnoozeDurationMs(alarm: ReminderOccurrence, nowMs: number): number {
+  if (alarm.reminderType !== 'SUHOOR') return SNOOZE_MS;
+  return Math.min(SNOOZE_MS, alarm.prayerTimestampMs - MIN_SUHOOR_LEAD_MS - nowMs);
+}
+
 export function listReminderActions(occurrence: ReminderOccurrence): ReminderAction[] {
   const { reminderType, origin, triggerTimestampMs, prayerTimestampMs } = occurrence;
   if (reminderType === 'SUHOOR') {
     // A snooze that reaches Fajr would wake the user after suhoor has ended.
-    const canSnooze = triggerTimestampMs + SNOOZE_MINUTES * MINUTE_MS < prayerTimestampMs;
+    const canSnooze = triggerTimestampMs + SNOOZE_MS < prayerTimestampMs;
     return canSnooze ? ['STOP', 'SNOOZE'] : ['STOP'];
   }
   if (origin === 'TEST') return isAlarm(occurrence) ? ['STOP'] : [];

@@ -1,6 +1,5 @@
-import { SNOOZE_MINUTES, type ReminderAction } from '../../core/reminders/alarmRules';
+import { getSnoozeDurationMs, type ReminderAction } from '../../core/reminders/alarmRules';
 import type { ReminderNotification } from '../../core/reminders/reminderNotificationSchema';
-import { MINUTE_MS } from '../../core/time/isoDate';
 import { setPrayerMarked } from '../prayer/setPrayerMarked';
 import type { Services } from '../services/Services';
 import { enqueueSchedulerTask } from './enqueueSchedulerTask';
@@ -27,11 +26,13 @@ export async function handleReminderAction(
   notification: ReminderNotification,
   action: ReminderAction,
 ): Promise<void> {
-  const { reminderStore, repository, scheduler } = services;
+  const { reminderStore, repository, scheduler, clock } = services;
+  const snoozeDurationMs = getSnoozeDurationMs(notification, clock.getNowMs());
   try {
     // Stored first, because Android may end the process once the alarm's service has stopped.
-    if (action === 'SNOOZE')
-      await postponeAlarm(services, notification, SNOOZE_MINUTES * MINUTE_MS);
+    if (action === 'SNOOZE' && snoozeDurationMs > 0) {
+      await postponeAlarm(services, notification, snoozeDurationMs);
+    }
   } finally {
     const { activeAlarm } = reminderStore.getState();
     if (activeAlarm?.notification.id === notification.id) activeAlarm.stop();

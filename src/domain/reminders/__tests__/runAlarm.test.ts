@@ -107,6 +107,22 @@ it('keeps a five-minute snooze through a reschedule', async () => {
   );
 });
 
+it.each([
+  [30, [5]],
+  [4, [3]],
+  [1, []],
+  [-10, []],
+])('snoozes suhoor, %i minutes before Fajr, for %j minutes', async (minutesBefore, expected) => {
+  const prayerTimestampMs = ASR_MS + minutesBefore * MINUTE_MS;
+  const suhoor = createReminderNotification({ reminderType: 'SUHOOR', prayerTimestampMs });
+  const { services, scheduler } = await startAlarm({}, suhoor);
+  await handleReminderAction(services, suhoor, 'SNOOZE');
+  const pending = await scheduler.listPending();
+  expect(
+    pending.map(({ triggerTimestampMs }) => (triggerTimestampMs - ASR_MS) / MINUTE_MS),
+  ).toEqual(expected);
+});
+
 it('clearReminders stops the alarm and removes triggers and recordings', async () => {
   const { services, audioPlayer, scheduler, fileService, repository } = await startAlarm();
   await importRecording(services, 'fajrRecording');
