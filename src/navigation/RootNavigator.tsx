@@ -18,8 +18,8 @@ export function RootNavigator(): ReactElement {
       {hasCompletedOnboarding || isFlagUnreadable ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(STACK_ROUTES).map(([name, { getComponent }]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          {Object.entries(STACK_ROUTES).map(([name, { getComponent, options }]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
           ))}
         </>
       ) : (

@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 export interface RouteDefinition {
@@ -5,6 +6,8 @@ export interface RouteDefinition {
   path: string;
   /** Called on first use, so that start-up does not evaluate the screen. */
   getComponent: () => ComponentType;
+  /** Applies to stack routes only. */
+  options?: NativeStackNavigationOptions;
 }
 
 export type RouteTable<Params> = Record<keyof Params, RouteDefinition>;

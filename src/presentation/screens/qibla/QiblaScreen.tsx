@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { roundBearing } from '../../../core/qibla/angles';
 import { calculateQibla } from '../../../core/qibla/calculateQibla';
 import { hasLocation, type Coordinates } from '../../../core/settings/settingsSchema';
-import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { NoLocationState } from '../../components/NoLocationState';
@@ -17,15 +15,6 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { QiblaCompass } from './QiblaCompass';
-
-/** The sensors' axes are fixed to the device and do not rotate with the interface. */
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { orientation: 'portrait_up' };
-
-function PortraitLock(): null {
-  const navigation = useNavigation();
-  useEffect(() => navigation.setOptions(SCREEN_OPTIONS), [navigation]);
-  return null;
-}
 
 function QiblaDirection({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const { t, formatInteger } = useFormatters();
@@ -92,10 +81,6 @@ export function QiblaScreen(): ReactElement {
       ) : (
         <NoLocationState message={t('qibla.noLocation')} />
       )}
-      {/* Setting options re-renders the navigator, which must not delay the first paint. */}
-      <Deferred>
-        <PortraitLock />
-      </Deferred>
     </Screen>
   );
 }
