@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { WidgetViewModels } from '../../../core/widgets/WidgetViewModel';
+import type { WidgetPalette } from '../../../core/widgets/widgetThemes';
 import { buildWidgetViewModels } from '../../../domain/widgets/buildWidgetViewModels';
 import { LoadingState } from '../../components/LoadingState';
 import { Footnote } from '../../components/Section';
@@ -15,13 +16,24 @@ import { WidgetPreview } from './WidgetPreview';
 
 const PREVIEW_ORDER = ['PrayerTimes', 'IntervalTasks', 'NextPrayer'] as const;
 
-function PreviewList({ viewModels }: { viewModels: WidgetViewModels }): ReactElement {
+interface PreviewProps {
+  /** The selected theme's, which is drawn before the settings have it. */
+  palette: WidgetPalette;
+}
+
+function PreviewList({
+  viewModels,
+  palette,
+}: PreviewProps & { viewModels: WidgetViewModels }): ReactElement {
   const { t } = useFormatters();
   return (
     <View className="gap-3">
       {PREVIEW_ORDER.map((name) => (
         <View key={name} className="gap-1">
-          <WidgetPreview viewModel={viewModels[name]} isSmall={name === 'NextPrayer'} />
+          <WidgetPreview
+            viewModel={{ ...viewModels[name], palette }}
+            isSmall={name === 'NextPrayer'}
+          />
           <Footnote>{t(`widgets.names.${name}`)}</Footnote>
         </View>
       ))}
@@ -29,7 +41,10 @@ function PreviewList({ viewModels }: { viewModels: WidgetViewModels }): ReactEle
   );
 }
 
-export function LocatedPreviews({ settings }: { settings: LocatedSettings }): ReactElement {
+export function LocatedPreviews({
+  settings,
+  palette,
+}: PreviewProps & { settings: LocatedSettings }): ReactElement {
   const formatters = useFormatters();
   const nowMs = useCurrentMinuteMs();
   const { date } = useCurrentEvent(settings);
@@ -38,12 +53,11 @@ export function LocatedPreviews({ settings }: { settings: LocatedSettings }): Re
     () => plannerDay && buildWidgetViewModels({ settings, formatters }, nowMs, plannerDay),
     [formatters, nowMs, plannerDay, settings],
   );
-  return viewModels ? <PreviewList viewModels={viewModels} /> : <LoadingState />;
+  return viewModels ? <PreviewList viewModels={viewModels} palette={palette} /> : <LoadingState />;
 }
 
-export function NoLocationPreviews(): ReactElement {
+export function NoLocationPreviews({ palette }: PreviewProps): ReactElement {
   const context = { settings: useSettings(), formatters: useFormatters() };
-  return (
-    <PreviewList viewModels={buildWidgetViewModels(context, useCurrentMinuteMs(), undefined)} />
-  );
+  const viewModels = buildWidgetViewModels(context, useCurrentMinuteMs(), undefined);
+  return <PreviewList viewModels={viewModels} palette={palette} />;
 }

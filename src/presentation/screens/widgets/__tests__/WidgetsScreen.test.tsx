@@ -32,6 +32,15 @@ describe('settings', () => {
     expect(await screen.findByRole('radio', { name: 'Garden' })).toBeChecked();
   });
 
+  it('previews the chosen theme', async () => {
+    await renderApp({ path: 'widgets' });
+    await press('Night', 'radio');
+    expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
+    expect(screen.getByRole('img', { name: /^Dhuhr – Asr/ })).toHaveStyle({
+      backgroundColor: WIDGET_PALETTES.night.gradientStart,
+    });
+  });
+
   it('sends the chosen theme to the widgets', async () => {
     const { widgetUpdater } = (await renderApp({ path: 'widgets' })).services;
     await press('Night', 'radio');
