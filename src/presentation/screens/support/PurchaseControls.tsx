@@ -28,16 +28,17 @@ export function PurchaseControls(): ReactElement {
   const isStoreAvailable = useIsStoreAvailable();
   const [pendingRequest, setPendingRequest] = useState<RequestName>();
   const [requestResult, setRequestResult] = useState<PurchaseResult | RestoreResult>();
-  const sendRequest = useDomainAction(async (services: Services, requestName: RequestName) => {
+  const sendRequest = useDomainAction(async (services: Services, requestName: RequestName) =>
+    setRequestResult(await REQUESTS[requestName](services)),
+  );
+  const result = isStoreAvailable === false ? 'UNAVAILABLE' : requestResult;
+
+  async function handlePress(requestName: RequestName): Promise<void> {
     setRequestResult(undefined);
     setPendingRequest(requestName);
-    try {
-      setRequestResult(await REQUESTS[requestName](services));
-    } finally {
-      setPendingRequest(undefined);
-    }
-  });
-  const result = isStoreAvailable === false ? 'UNAVAILABLE' : requestResult;
+    await sendRequest(requestName);
+    setPendingRequest(undefined);
+  }
 
   return (
     <>
@@ -55,7 +56,7 @@ export function PurchaseControls(): ReactElement {
           label={t(`support.${requestName}`)}
           isBusy={pendingRequest === requestName}
           isDisabled={isStoreAvailable === false || (pendingRequest ?? requestName) !== requestName}
-          onPress={() => void sendRequest(requestName)}
+          onPress={() => void handlePress(requestName)}
         />
       ))}
     </>
