@@ -57,6 +57,12 @@ export const states: ScreenState[] = [
     parameters: { ...parameters, denied: 'NOTIFICATIONS,EXACT_ALARMS,FULL_SCREEN,BATTERY' },
     height: 1100,
   },
+  { name: 'status-paused', path: 'reminders/status', parameters: { pause: 'open' }, height: 1200 },
+  {
+    name: 'status-no-location',
+    path: 'reminders/status',
+    parameters: { sample: 'empty', city: 'none', platform: 'ios' },
+  },
   { name: 'banner', parameters: { denied: 'NOTIFICATIONS' } },
   {
     name: 'alarm',

@@ -36,7 +36,7 @@ export const reminders = {
   },
   platformNote: {
     android:
-      'The Adhan fills the lock screen and plays once, at your media volume. While your phone is on silent or vibrate, it appears without sound.',
+      'The Adhan fills the lock screen and plays once, at your media volume. While your phone is on silent, vibrate or Do Not Disturb, it appears without sound.',
     ios: 'On iPhone, the Adhan arrives as a notification with the chime. Your recording plays when you open the notification, or if Bayn is already open. Nothing sounds while your phone is on silent.',
   },
   sound: {
@@ -57,7 +57,7 @@ export const reminders = {
       TOO_LARGE: 'That file is larger than {{megabytes}} MB. Choose a smaller recording.',
       UNPLAYABLE: 'That file can’t be played. Choose an audio file, such as an MP3 or M4A.',
       COPY_FAILED: 'That file couldn’t be copied. Check that your phone has free space.',
-      MUTED: 'Your phone is on silent or in a call, so nothing can play.',
+      MUTED: 'Your phone is on silent or Do Not Disturb, or in a call, so nothing can play.',
       FAILED: 'This recording can’t be played any more. The chime will sound until you replace it.',
     },
   },

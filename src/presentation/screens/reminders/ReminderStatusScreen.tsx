@@ -11,6 +11,7 @@ import { useShowSnackbar } from '../../components/Snackbar';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PrerequisiteList } from './PrerequisiteList';
+import { ReminderPauseNotice } from './ReminderPauseNotice';
 import { UpcomingReminders } from './UpcomingReminders';
 import { usePrerequisites } from './usePrerequisites';
 
@@ -29,6 +30,7 @@ export function ReminderStatusScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('reminders.status.title')} />}>
+      <ReminderPauseNotice />
       {status.NOTIFICATIONS && missing.length === 0 && (
         <Notice icon="circle-check" tone="primary" message={t('reminders.status.ready')} />
       )}

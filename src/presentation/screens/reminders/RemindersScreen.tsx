@@ -18,6 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AdhanSoundSettings } from './AdhanSoundSettings';
 import { PlatformNote } from './PlatformNote';
 import { PrayerReminderSheet } from './PrayerReminderSheet';
+import { ReminderPauseNotice } from './ReminderPauseNotice';
 import { useReminderNotices } from './useReminderNotices';
 
 const MODE_TONES = { OFF: 'neutral', GENTLE: 'primary', ADHAN: 'accent' } as const;
@@ -37,6 +38,7 @@ export function RemindersScreen(): ReactElement {
   const notices = useReminderNotices();
   return (
     <Screen header={<ScreenHeader title={t('reminders.title')} />}>
+      <ReminderPauseNotice />
       {notices.map(({ id, ...notice }) => (
         <Notice key={id} {...notice} />
       ))}

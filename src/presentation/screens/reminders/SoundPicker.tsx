@@ -67,6 +67,7 @@ export function SoundPicker({ slot }: { slot: RecordingSlot }): ReactElement {
         <ListRow
           icon={recording ? 'file-audio' : 'bell'}
           title={name}
+          isUserText={recording !== null}
           subtitle={t(
             `reminders.sound.${hasOwnRecording ? 'recordingDescription' : defaultDescription}`,
           )}

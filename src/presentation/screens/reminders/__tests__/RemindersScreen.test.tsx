@@ -3,6 +3,7 @@ import { AppState, Dimensions } from 'react-native';
 
 import { createFakeStorage } from '../../../../../dev/fakes/createFakeStorage';
 import { press, renderApp } from '../../../../../test/renderApp';
+import { pausePeriodCollection } from '../../../../data/collections/pause';
 import { reminderPreferencesDocument } from '../../../../data/collections/reminders';
 
 const BANNER = 'Reminders are off, because notifications aren’t allowed.';
@@ -74,6 +75,32 @@ it("moves a pending reminder's time into its subtitle at 200% text", async () =>
   await renderApp({ path: 'reminders/status' });
   expect(await screen.findByText('Today · 13:57 · Gentle')).toBeOnTheScreen();
   getDimensions.mockRestore();
+});
+
+describe('during a pause', () => {
+  function renderPausedApp(path: string, pausesReminders: boolean) {
+    const period = {
+      id: '00000000-0000-4000-8000-000000000001',
+      startDate: '2027-01-10',
+      endDate: null,
+      pausesReminders,
+      pausesHabits: !pausesReminders,
+    };
+    return renderApp({
+      path,
+      seed: (writer) => writer.addRecords(pausePeriodCollection, [period]),
+    });
+  }
+
+  it.each(['reminders', 'reminders/status'])('%s shows the pause notice', async (path) => {
+    await renderPausedApp(path, true);
+    expect(await screen.findByText('Prayer reminders are paused.')).toBeOnTheScreen();
+  });
+
+  it('shows no notice if only habits are paused', async () => {
+    await renderPausedApp('reminders', false);
+    expect(screen.queryByText(/paused/)).toBeNull();
+  });
 });
 
 it('shows a test alarm that names no prayer', async () => {
