@@ -34,7 +34,7 @@ const habitStates: ScreenState[] = [
       await getControl(page, t('habits.form.name'), 'textbox').fill(LONG_NAME);
       await getControl(page, t('habits.form.target'), 'textbox').fill('9999');
       await getControl(page, t('common.actions.save')).click();
-      await getControl(page, t('habits.archived', { total: 1 })).click();
+      await getControl(page, t('habits.showArchived', { total: 1 })).click();
     },
   },
   {

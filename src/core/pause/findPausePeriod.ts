@@ -1,5 +1,9 @@
 import type { IsoDate } from '../time/isoDate';
-import type { PausePeriod } from './pausePeriodSchema';
+import type { PauseFields, PausePeriod } from './pausePeriodSchema';
+
+export function isPausedOn({ startDate, endDate }: PauseFields, date: IsoDate): boolean {
+  return startDate <= date && (endDate === null || date <= endDate);
+}
 
 /** Returns the period that covers `date`, and that pauses `target` if one is given. */
 export function findPausePeriod(
@@ -8,10 +12,7 @@ export function findPausePeriod(
   target?: 'pausesReminders' | 'pausesHabits',
 ): PausePeriod | undefined {
   return periods.find(
-    (period) =>
-      period.startDate <= date &&
-      (period.endDate === null || date <= period.endDate) &&
-      (target === undefined || period[target]),
+    (period) => isPausedOn(period, date) && (target === undefined || period[target]),
   );
 }
 

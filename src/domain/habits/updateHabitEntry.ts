@@ -2,8 +2,8 @@ import { getEntryValue, MAX_ENTRY_VALUE } from '../../core/habits/habitEntrySche
 import type { Habit } from '../../core/habits/habitSchema';
 import type { IsoDate } from '../../core/time/isoDate';
 import { habitCollection, habitEntryCollection } from '../../data/collections/habits';
+import { SINGLE_PARTITION } from '../../data/storage/Collection';
 import { getRecordPartition } from '../../data/storage/partitions';
-import { saveRecord } from '../../data/storage/records';
 import type { Services } from '../services/Services';
 
 /**
@@ -18,14 +18,18 @@ export async function updateHabitEntry(
 ): Promise<void> {
   const entry = { id: idGenerator.createId(), habitId: habit.id, date, value: 0 };
   const partition = getRecordPartition(habitEntryCollection, entry);
+  let value = 0;
   await repository.update(habitEntryCollection, partition, (entries) => {
-    const value = Math.min(MAX_ENTRY_VALUE, getNextValue(getEntryValue(entries, entry)));
+    value = Math.min(MAX_ENTRY_VALUE, getNextValue(getEntryValue(entries, entry)));
     const otherEntries = entries.filter(
       (other) => other.habitId !== habit.id || other.date !== date,
     );
     return value > 0 ? [...otherEntries, { ...entry, value }] : otherEntries;
   });
-  if (date < habit.startDate) {
-    await saveRecord(repository, habitCollection, { ...habit, startDate: date });
-  }
+  if (value <= 0 || date >= habit.startDate) return;
+  await repository.update(habitCollection, SINGLE_PARTITION, (habits) =>
+    habits.map((other) =>
+      other.id === habit.id && date < other.startDate ? { ...other, startDate: date } : other,
+    ),
+  );
 }

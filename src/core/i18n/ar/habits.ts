@@ -10,7 +10,9 @@ export const habits: Translation<typeof source> = {
   enterCount: '{{value}}. إدخال العدد لعادة {{name}}',
   futureDay: 'يمكنك التسجيل عندما يحين هذا اليوم.',
   inactive: 'ليست في هذا اليوم',
-  archived: 'المؤرشفة ({{total}})',
+  paused: 'متوقفة مؤقتًا',
+  showArchived: 'عرض المؤرشفة ({{total}})',
+  hideArchived: 'إخفاء المؤرشفة ({{total}})',
   empty: {
     title: 'ابدأ بالقليل',
     message: 'أضف عادة من عندك، أو ابدأ بواحدة مما يلي وعدّلها كما تحب.',
@@ -63,6 +65,7 @@ export const habits: Translation<typeof source> = {
     range: '{{start}} – {{end}} {{year}}',
     reflect: 'تأمّل',
     proportion: '{{name}}، {{completedDayCount}}/{{activeDayCount}} من الأيام',
+    unavailable: 'هذا الأسبوع غير متاح الآن.',
     noHabits: 'لا عادات لعرضها في هذا الأسبوع.',
   },
   reflection: {

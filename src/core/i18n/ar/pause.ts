@@ -6,6 +6,7 @@ export const pause: Translation<typeof source> = {
   subtitle: 'لأيام الاستراحة، دون سؤال عن السبب.',
   start: 'بدء الإيقاف المؤقت',
   edit: 'تعديل الإيقاف',
+  saved: 'حُفظ الإيقاف المؤقت.',
   resume: 'استئناف',
   resumed: 'انتهى الإيقاف المؤقت.',
   remove: 'حذف هذا الإيقاف',

@@ -7,7 +7,9 @@ export const habits = {
   enterCount: '{{value}}. Enter a count for {{name}}',
   futureDay: 'You can check in when this day comes.',
   inactive: 'Not on this day',
-  archived: 'Archived ({{total}})',
+  paused: 'Paused',
+  showArchived: 'Show archived ({{total}})',
+  hideArchived: 'Hide archived ({{total}})',
   empty: {
     title: 'Start small',
     message: 'Add a habit of your own, or begin with one below and make it yours.',
@@ -60,6 +62,7 @@ export const habits = {
     range: '{{start}} – {{end}} {{year}}',
     reflect: 'Reflect',
     proportion: '{{name}}, {{completedDayCount}}/{{activeDayCount}} days',
+    unavailable: 'This week is unavailable right now.',
     noHabits: 'No habits to show for this week.',
   },
   reflection: {

@@ -3,6 +3,7 @@ export const pause = {
   subtitle: 'For days when you need a break. No reason is asked for.',
   start: 'Start pause',
   edit: 'Edit pause',
+  saved: 'Pause saved.',
   resume: 'Resume',
   resumed: 'The pause has ended.',
   remove: 'Remove this pause',

@@ -72,6 +72,12 @@ describe('updateHabitEntry', () => {
     expect(await loadRecords(services.repository, habitEntryCollection, range)).toEqual([]);
   });
 
+  it('keeps startDate when an earlier date is set to 0', async () => {
+    const services = createServices();
+    await updateHabitEntry(services, water, '2027-01-02', () => 0);
+    expect((await services.repository.load(habitCollection))[0]?.startDate).toBe('2027-01-04');
+  });
+
   it('moves startDate back to an earlier entry', async () => {
     const services = createServices();
     await updateHabitEntry(services, water, '2027-01-02', () => 1);

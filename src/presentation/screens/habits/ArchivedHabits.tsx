@@ -14,7 +14,9 @@ export function ArchivedHabits({ habits, onEdit }: HabitListProps): ReactElement
       <Button
         variant="text"
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        label={t('habits.archived', { total: archivedHabits.length })}
+        label={t(isExpanded ? 'habits.hideArchived' : 'habits.showArchived', {
+          total: archivedHabits.length,
+        })}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && <InactiveHabitList habits={archivedHabits} onEdit={onEdit} />}

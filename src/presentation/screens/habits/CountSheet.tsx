@@ -41,6 +41,7 @@ export function CountSheet({
 
   return (
     <FormSheet
+      isUserText
       title={habit.name}
       subtitle={formatDate(date, 'full')}
       isDirty={formState.isDirty}

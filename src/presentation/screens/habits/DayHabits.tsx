@@ -4,6 +4,7 @@ import type { HabitRecords } from '../../../core/habits/calculateWeeklyProportio
 import { getEntryValue } from '../../../core/habits/habitEntrySchema';
 import { isHabitActive } from '../../../core/habits/habitSchedule';
 import type { Habit } from '../../../core/habits/habitSchema';
+import { findPausePeriod } from '../../../core/pause/findPausePeriod';
 import type { IsoDate } from '../../../core/time/isoDate';
 import { ListCard } from '../../components/Card';
 import { Footnote, Section } from '../../components/Section';
@@ -21,9 +22,11 @@ interface DayHabitsProps {
 export function DayHabits({ records, date, onEdit }: DayHabitsProps): ReactElement {
   const { t } = useFormatters();
   const isReadOnly = date > useToday();
-  const habits = records.habits.filter(({ archived }) => !archived);
-  const activeHabits = habits.filter((habit) => isHabitActive(habit, date, records.pausePeriods));
-  const inactiveHabits = habits.filter((habit) => !activeHabits.includes(habit));
+  const { habits, pausePeriods } = records;
+  // An archived habit is active on the dates before it was archived, which its weekly bar counts.
+  const activeHabits = habits.filter((habit) => isHabitActive(habit, date, pausePeriods));
+  const inactiveHabits = habits.filter((habit) => !habit.archived && !activeHabits.includes(habit));
+  const isPaused = findPausePeriod(pausePeriods, date, 'pausesHabits') !== undefined;
   return (
     <>
       {activeHabits.length > 0 && (
@@ -41,7 +44,7 @@ export function DayHabits({ records, date, onEdit }: DayHabitsProps): ReactEleme
         </>
       )}
       {inactiveHabits.length > 0 && (
-        <Section label={t('habits.inactive')}>
+        <Section label={t(isPaused ? 'habits.paused' : 'habits.inactive')}>
           <InactiveHabitList habits={inactiveHabits} onEdit={onEdit} />
         </Section>
       )}

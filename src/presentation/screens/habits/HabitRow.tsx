@@ -52,7 +52,7 @@ export const HabitRow = memo(function HabitRow({
         onPress={() => onEdit(habit)}
         className={`flex-row items-center gap-3 py-3 pe-2 ps-4 active:opacity-60 ${isStacked ? '' : 'flex-1'}`}
       >
-        <RowContent {...content} />
+        <RowContent isUserText {...content} />
       </Pressable>
       {!isReadOnly && (
         <View className={`items-end pe-3 ${isStacked ? 'pb-3' : ''}`}>

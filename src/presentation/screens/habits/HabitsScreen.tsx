@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Habit, HabitFields } from '../../../core/habits/habitSchema';
 import { getWeekRange, type IsoDate } from '../../../core/time/isoDate';
 import { habitCollection } from '../../../data/collections/habits';
-import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -14,12 +13,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalePreferences } from '../../hooks/useLocalePreferences';
 import { useRecords } from '../../hooks/useRecords';
 import { ArchivedHabits } from './ArchivedHabits';
+import { CorruptDataNotice } from './CorruptDataNotice';
 import { DayHabits } from './DayHabits';
-import { HabitPauseNotice, PauseButton } from './HabitPause';
+import { HabitPauseNotice } from './HabitPauseNotice';
 import { HabitSheet } from './HabitSheet';
 import { BLANK_HABIT, HabitTemplates } from './HabitTemplates';
-import { StorageNotices } from './StorageNotices';
+import { PauseButton } from './PauseButton';
 import { useHabitRecords } from './useHabitRecords';
+import { WeekReadBoundary } from './WeekReadBoundary';
 import { WeekSummary } from './WeekSummary';
 
 interface DayContentProps {
@@ -33,19 +34,26 @@ function DayContent({ date, isEmpty, onEdit }: DayContentProps): ReactElement {
   const today = useToday();
   const week = getWeekRange(date, useLocalePreferences().firstWeekday);
   const records = useHabitRecords(week);
+  // The summary renders after the rows have painted, on opening and after each check-in.
+  const summary = useDeferredValue<ReactNode>(
+    records && (
+      <>
+        {week.start <= today && <WeekSummary records={records} week={week} />}
+        <ArchivedHabits habits={records.habits} onEdit={onEdit} />
+      </>
+    ),
+    null,
+  );
   if (!records) return <LoadingState />;
   return (
-    <>
+    <WeekReadBoundary week={week}>
       {isEmpty ? (
         <HabitTemplates onSelect={onEdit} />
       ) : (
         <DayHabits records={records} date={date} onEdit={onEdit} />
       )}
-      <Deferred>
-        {week.start <= today && <WeekSummary records={records} week={week} />}
-        <ArchivedHabits habits={records.habits} onEdit={onEdit} />
-      </Deferred>
-    </>
+      {summary}
+    </WeekReadBoundary>
   );
 }
 
@@ -77,7 +85,7 @@ export function HabitsScreen(): ReactElement {
           onSelect={(nextDate) => setSelectedDate(nextDate === today ? undefined : nextDate)}
         />
       )}
-      <StorageNotices />
+      <CorruptDataNotice />
       <HabitPauseNotice date={date} />
       <DayContent date={date} isEmpty={isEmpty} onEdit={setDraft} />
       {draft && <HabitSheet draft={draft} onClose={() => setDraft(undefined)} />}

@@ -19,6 +19,7 @@ export function InactiveHabitList({ habits, onEdit }: HabitListProps): ReactElem
       {habits.map((habit) => (
         <ListRow
           key={habit.id}
+          isUserText
           icon={HABIT_GLYPHS[habit.icon]}
           tone="neutral"
           title={habit.name}

@@ -9,7 +9,7 @@ import { ReflectionSheet, type WeekReflection } from './ReflectionSheet';
 
 export function ReflectionCard(reflection: WeekReflection): ReactElement {
   const { t } = useFormatters();
-  // The sheet keeps the week in which it opened, also if a new week begins meanwhile.
+  // The sheet keeps the week in which it opened, also if a link changes `reflection` meanwhile.
   const [draft, setDraft] = useState<WeekReflection>();
   const label = t('habits.reflection.field');
   const visibleText = reflection.text || t('habits.reflection.prompt');

@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -13,77 +13,31 @@ import {
   isDateInRange,
   isoDateSchema,
   SUPPORTED_DATE_RANGE,
-  type DateRange,
   type IsoDate,
 } from '../../../core/time/isoDate';
-import { intentionCollection, prayerLogCollection } from '../../../data/collections/today';
-import { Card } from '../../components/Card';
-import { LoadingState } from '../../components/LoadingState';
 import { PeriodNavigator } from '../../components/PeriodNavigator';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalePreferences } from '../../hooks/useLocalePreferences';
-import { useRecords } from '../../hooks/useRecords';
-import { useTasksInRange } from '../planner/useTasksInRange';
+import { CorruptDataNotice } from './CorruptDataNotice';
 import { formatWeek } from './formatWeek';
-import { ReflectionCard } from './ReflectionCard';
 import type { HabitsRouteParams } from './routeParams';
-import { StorageNotices } from './StorageNotices';
-import { useHabitRecords } from './useHabitRecords';
-import { useReflectionText } from './useReflectionText';
-import { IntentionList, MarkedPrayerCounts, PlannedTimeList } from './WeekDetails';
-import { WeeklyBars } from './WeeklyBars';
-
-function WeekSections({ week }: { week: DateRange }): ReactElement {
-  const { t } = useFormatters();
-  const records = useHabitRecords(week);
-  const intentions = useRecords(intentionCollection, week);
-  const tasks = useTasksInRange(week);
-  const prayerLogs = useRecords(prayerLogCollection, week);
-  const text = useReflectionText(week.start);
-  if (!records || !intentions || !tasks || !prayerLogs || text === undefined) {
-    return <LoadingState />;
-  }
-  return (
-    <>
-      <Section label={t('common.tabs.Habits')}>
-        <Card>
-          <WeeklyBars records={records} week={week} />
-        </Card>
-      </Section>
-      <Section label={t('habits.reflection.intentions')}>
-        <Card>
-          <IntentionList intentions={intentions} />
-        </Card>
-      </Section>
-      <Section label={t('habits.reflection.plannedTime')}>
-        <Card>
-          <PlannedTimeList tasks={tasks} />
-        </Card>
-      </Section>
-      <Section label={t('habits.reflection.prayers')}>
-        <Card>
-          <MarkedPrayerCounts prayerLogs={prayerLogs} />
-        </Card>
-      </Section>
-      <ReflectionCard week={week} text={text} />
-    </>
-  );
-}
+import { WeekSections } from './WeekSections';
 
 export function WeeklyReflectionScreen(): ReactElement {
   const formatters = useFormatters();
   const { t } = formatters;
   const today = useToday();
+  // A new week that begins while the page is open must not replace the one being reflected on.
+  const [openingDate] = useState(today);
   const { firstWeekday } = useLocalePreferences();
   const { params } = useRoute<RouteProp<HabitsRouteParams, 'WeeklyReflection'>>();
   const navigation = useNavigation<NavigationProp<HabitsRouteParams, 'WeeklyReflection'>>();
   const browsableRange = { start: SUPPORTED_DATE_RANGE.start, end: today };
   const linkedDate = isoDateSchema.safeParse(params?.date).data;
-  const date = linkedDate && isDateInRange(linkedDate, browsableRange) ? linkedDate : today;
+  const date = linkedDate && isDateInRange(linkedDate, browsableRange) ? linkedDate : openingDate;
   const week = getWeekRange(date, firstWeekday);
 
   function createWeekHandler(adjacentDate: IsoDate): (() => void) | undefined {
@@ -108,7 +62,7 @@ export function WeeklyReflectionScreen(): ReactElement {
   );
   return (
     <Screen header={header}>
-      <StorageNotices />
+      <CorruptDataNotice />
       <WeekSections week={week} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { findPausePeriod } from '../../../core/pause/findPausePeriod';
+import { isPausedOn } from '../../../core/pause/findPausePeriod';
 import {
   pauseFormSchema,
   type PauseFields,
@@ -16,7 +16,7 @@ import { useToday } from '../../hooks/useClockValue';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PauseFormFields } from './PauseFormFields';
-import { useResume } from './useResume';
+import { useResumePause } from './useResumePause';
 
 interface PauseSheetProps {
   /** Undefined starts a new pause. */
@@ -32,8 +32,8 @@ function EndPauseButton({
   const showSnackbar = useShowSnackbar();
   const savePeriod = useDomainAction(savePausePeriod);
   const deletePeriod = useDomainAction(deletePausePeriod);
-  const resumePause = useResume();
-  const isCurrent = findPausePeriod([period], useToday()) !== undefined;
+  const resumePause = useResumePause();
+  const isCurrent = isPausedOn(period, useToday());
 
   async function removePause(): Promise<void> {
     if (!(await deletePeriod(period))) return;
@@ -56,6 +56,7 @@ function EndPauseButton({
 export function PauseSheet({ period, onClose }: PauseSheetProps): ReactElement {
   const { t } = useFormatters();
   const today = useToday();
+  const showSnackbar = useShowSnackbar();
   const savePeriod = useDomainAction(savePausePeriod);
   const {
     startDate = today,
@@ -69,7 +70,10 @@ export function PauseSheet({ period, onClose }: PauseSheetProps): ReactElement {
   });
 
   async function submitPause(fields: PauseFields): Promise<void> {
-    if (await savePeriod({ ...fields, id: period?.id })) onClose();
+    if (!(await savePeriod({ ...fields, id: period?.id }))) return;
+    onClose();
+    // Only a current pause has a notice, so nothing else would confirm an earlier or later one.
+    if (!isPausedOn(fields, today)) showSnackbar({ message: t('pause.saved') });
   }
 
   return (

@@ -2,7 +2,7 @@ import type { PausePeriod } from '../../../core/pause/pausePeriodSchema';
 import type { NoticeItem } from '../../components/Notice';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useResume } from './useResume';
+import { useResumePause } from './useResumePause';
 import { useUnfinishedPause } from './useUnfinishedPause';
 
 function getScope({ pausesReminders, pausesHabits }: PausePeriod): 'both' | 'reminders' | 'habits' {
@@ -14,7 +14,7 @@ export function usePauseNotices(): NoticeItem[] {
   const { t, formatDate } = useFormatters();
   const today = useToday();
   const period = useUnfinishedPause();
-  const resumePause = useResume();
+  const resumePause = useResumePause();
   if (!period || period.startDate > today) return [];
 
   const scope = getScope(period);

@@ -45,7 +45,68 @@ it('acceptance check 6: reads 3/7 after 8 of 8 on three days, and shows no strea
   expect(screen.queryByText(/streak|in a row/i)).toBeNull();
 });
 
+it.each([
+  ['Pray on time, 5 a day', 'Pray on time'],
+  ['Read Quran, Every day', 'Read Quran'],
+  ['Water, 8 a day', 'Water'],
+  ['Exercise, Mon, Wed, Sat', 'Exercise'],
+])('opens the starting point "%s" in the form', async (label, expectedName) => {
+  await renderApp({ path: 'habits' });
+  await press(label);
+  expect(await screen.findByDisplayValue(expectedName)).toBeOnTheScreen();
+});
+
+describe('a failed read', () => {
+  async function openUnreadableWeek() {
+    const { services } = await renderHabit({ startDate: '2026-12-01' });
+    await press('Previous week');
+    services.storage.failingReadKey = 'habitEntries/2026-12';
+    await press('Previous week');
+    await screen.findByText('This week is unavailable right now.');
+    return services;
+  }
+
+  it('shows its message once, and no counts', async () => {
+    await openUnreadableWeek();
+    expect(screen.getAllByText(/couldn’t be read/)).toHaveLength(1);
+    expect(screen.queryByText(/^0 of 8|^0\/7/)).toBeNull();
+  });
+
+  it('leaves other weeks usable', async () => {
+    await openUnreadableWeek();
+    await press('Today');
+    expect(await screen.findByText('3/7')).toBeOnTheScreen();
+  });
+
+  it('shows the week after a successful retry', async () => {
+    const services = await openUnreadableWeek();
+    services.storage.failingReadKey = undefined;
+    await press('Try again');
+    expect(await screen.findByText('0 of 8')).toBeOnTheScreen();
+  });
+});
+
 describe('check-in', () => {
+  it('accepts a day of an earlier week, before the habit was created', async () => {
+    await renderHabit({ startDate: '2027-01-11' });
+    await press('Previous week');
+    await enterCount('8');
+    expect(await screen.findByText('1/7')).toBeOnTheScreen();
+  });
+
+  it('shows an archived habit on a day when it was active', async () => {
+    await renderApp({
+      path: 'habits',
+      now: THURSDAY_NOON,
+      seed: ({ addRecords }) =>
+        addRecords(habitCollection, [createHabit(), createHabit({ name: 'Walk' })]),
+    });
+    await press('Water, 0 of 8. Edit');
+    await press('Archive');
+    await press('Monday 11 January 2027', 'radio');
+    expect(await screen.findByRole('button', { name: 'Increase Water' })).toBeOnTheScreen();
+  });
+
   it('counts up and down', async () => {
     await renderHabit();
     await press('Increase Water');
@@ -117,7 +178,7 @@ describe('editing', () => {
     await renderHabit({ target: 7 });
     await press(/Edit$/);
     await press('Archive');
-    await press('Archived (1)');
+    await press('Show archived (1)');
     await press('Water, 7 a day');
     await press('Restore');
     expect(await screen.findByText('3/7')).toBeOnTheScreen();

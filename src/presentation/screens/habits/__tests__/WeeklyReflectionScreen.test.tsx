@@ -74,6 +74,16 @@ describe('reflection text', () => {
     expect(screen.getByText(REFLECTION)).toBeOnTheScreen();
   });
 
+  it('keeps a draft when a new week and month begin', async () => {
+    const { setNow } = await renderApp({ path: 'reflection', now: '2027-01-31T23:58:00Z' });
+    await press(/^Your reflection, /);
+    await enterText('Your reflection', REFLECTION);
+    await setNow('2027-02-01T00:01:00Z');
+    await press('Save');
+    expect(await screen.findByText(REFLECTION)).toBeOnTheScreen();
+    expect(screen.getByText('25 Jan – 31 Jan 2027')).toBeOnTheScreen();
+  });
+
   it('is restored by Undo after it was cleared', async () => {
     await renderApp({ path: 'reflection' });
     await writeReflection(REFLECTION);

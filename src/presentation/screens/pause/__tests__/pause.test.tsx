@@ -63,6 +63,14 @@ describe('the sheet', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('confirms a pause that starts later', async () => {
+    await openSheet();
+    await press(/^First day/);
+    await pickDateTime('2027-01-20');
+    await press('Start pause');
+    expect(await screen.findByText('Pause saved.')).toBeOnTheScreen();
+  });
+
   it('removes an upcoming pause', async () => {
     await renderPaused('settings', { startDate: '2027-01-20' });
     await press('Pause, Starts Wed 20 Jan');

@@ -6,7 +6,7 @@ import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Returns a function that ends the current pause and offers to restore `period`. */
-export function useResume(): (period: PausePeriod) => Promise<void> {
+export function useResumePause(): (period: PausePeriod) => Promise<void> {
   const { t } = useFormatters();
   const today = useToday();
   const showSnackbar = useShowSnackbar();

@@ -4,31 +4,12 @@ import { findPausePeriod } from '../../../core/pause/findPausePeriod';
 import type { PausePeriod } from '../../../core/pause/pausePeriodSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
 import { pausePeriodCollection } from '../../../data/collections/pause';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { PauseSheet } from '../pause/PauseSheet';
 import { usePauseNotices } from '../pause/usePauseNotices';
-import { useUnfinishedPause } from '../pause/useUnfinishedPause';
-
-export function PauseButton(): ReactElement {
-  const { t } = useFormatters();
-  const period = useUnfinishedPause();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon="pause"
-        variant={period ? 'tonal' : 'surface'}
-        label={t(period ? 'pause.edit' : 'pause.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <PauseSheet period={period} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
 
 /** On a paused `date`, offers to resume if it is today, and otherwise to edit its pause. */
 export function HabitPauseNotice({ date }: { date: IsoDate }): ReactElement {
