@@ -25,6 +25,15 @@ export const states: ScreenState[] = [
     prepare: (page, t) => selectPhrase(page, t, t('tasbih.presets.afterPrayer')),
   },
   {
+    name: 'sequence-finished',
+    path,
+    async prepare(page, t) {
+      await selectPhrase(page, t, t('tasbih.presets.afterPrayer'));
+      // The sample's sequence is at 45 of 100.
+      await page.getByTestId('tasbih-tap-area').click({ clickCount: 55 });
+    },
+  },
+  {
     name: 'past-target',
     path,
     prepare: (page, t) => selectPhrase(page, t, t('tasbih.presets.istighfar')),

@@ -10,7 +10,7 @@ export const tasbih: Translation<typeof source> = {
   sequenceFinished: 'تمّ التسبيح.',
   reset: 'تصفير العدّاد',
   startAgain: 'البدء من جديد',
-  resetDone: 'صُفّر العدّاد وكان {{value}}',
+  resetDone: 'صُفّر العدّاد وكان {{value}}.',
   presets: {
     afterPrayer: 'بعد الصلاة',
     subhanAllah: 'سبحان الله',
@@ -27,7 +27,7 @@ export const tasbih: Translation<typeof source> = {
     title: 'اختيار الذكر',
     add: 'إضافة ذكر',
     edit: 'تعديل {{label}}',
-    deleted: 'حُذف الذكر',
+    deleted: 'حُذف الذكر.',
     pulse: 'اهتزاز مع كل لمسة',
     pulseHint: 'يهتز الهاتف دائمًا عند بلوغ العدد',
   },
@@ -43,7 +43,7 @@ export const tasbih: Translation<typeof source> = {
     custom: 'عدد آخر',
     customValue: 'عدد آخر: {{target}}',
     customTitle: 'عدد آخر',
-    hint: 'من 1 إلى 9999',
-    invalid: 'أدخل عددًا صحيحًا من 1 إلى 9999.',
+    hint: 'من 1 إلى 9,999',
+    invalid: 'أدخل عددًا صحيحًا من 1 إلى 9,999.',
   },
 };

@@ -7,7 +7,7 @@ export const tasbih = {
   sequenceFinished: 'The sequence is complete.',
   reset: 'Reset',
   startAgain: 'Start again',
-  resetDone: 'Count reset from {{value}}',
+  resetDone: 'Count reset from {{value}}.',
   presets: {
     afterPrayer: 'After prayer',
     subhanAllah: 'SubhanAllah',
@@ -24,7 +24,7 @@ export const tasbih = {
     title: 'Choose a phrase',
     add: 'Add your own phrase',
     edit: 'Edit {{label}}',
-    deleted: 'Phrase deleted',
+    deleted: 'Phrase deleted.',
     pulse: 'Vibrate on every tap',
     pulseHint: 'Reaching the target always vibrates',
   },

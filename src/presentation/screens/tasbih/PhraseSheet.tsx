@@ -49,11 +49,12 @@ export function PhraseSheet({ onClose }: { onClose: () => void }): ReactElement 
         />
       }
     >
-      <View className="gap-2">
+      <View role="radiogroup" aria-label={t('tasbih.phrases.title')} className="gap-2">
         {counters.map((counter) => (
           <View key={counter.key} className="flex-row items-center gap-2">
             <View className="flex-1">
               <OptionCard
+                isUserText={counter.presetId === null}
                 title={getCounterName(t, counter)}
                 subtitle={describeCounter(counter)}
                 isSelected={counter.key === selectedCounter.key}

@@ -34,11 +34,13 @@ export function TargetSheet({ initialText, onSave, onClose }: TargetSheetProps):
     >
       <FormTextField
         autoFocus
+        selectTextOnFocus
         control={control}
         name="target"
         inputMode="numeric"
         label={t('tasbih.target.title')}
         hint={t('tasbih.target.hint')}
+        onSubmitEditing={() => handleSubmit(submitTarget)()}
       />
     </FormSheet>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { FeatureTile } from '../../components/FeatureTile';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,7 +11,8 @@ export function TasbihTile(): ReactElement {
   const navigation = useNavigation();
   const { selectedCounter } = useTasbihCounters();
   const name = getCounterName(t, selectedCounter);
-  const { count } = selectedCounter;
+  // More stays mounted under the tasbih, whose count should paint first.
+  const count = useDeferredValue(selectedCounter.count);
   return (
     <FeatureTile
       icon={BeadsIcon}

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { enterText, press, renderApp } from '../../../../../test/renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 async function tapCounter(tapCount: number) {
   const tapArea = await screen.findByTestId('tasbih-tap-area');
@@ -116,4 +119,10 @@ test('undoing the deletion of a phrase restores its count', async () => {
   await press('Undo');
   expect(screen.getByText('Ya Latif')).toBeOnTheScreen();
   expectCount(2, 33);
+});
+
+test('keeps the screen awake', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  await renderApp({ path: 'tasbih' });
+  expect(useKeepAwake).toHaveBeenCalled();
 });
