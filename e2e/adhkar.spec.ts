@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { listAdhkar } from '../src/data/content/adhkar/listAdhkar';
-import { expect, openApp, restartApp, test } from './support/fixtures';
+import { expect, getControl, openApp, restartApp, test } from './support/fixtures';
 
 /** The header ends at about 135. */
 const MAX_CARD_TOP = 160;
@@ -35,4 +35,14 @@ test('reopens at the first unfinished dhikr, with its count', async ({ page }) =
   await restartApp(page, 'adhkar');
   await expectCardAtTop(page, 'contentment');
   await expect(page.getByTestId('dhikr-contentment')).toContainText('1 of 3');
+});
+
+test('leads from the end of the list to a skipped dhikr', async ({ page }) => {
+  await openApp(page, 'adhkar', { sample: 'week', adhkarFinished: '24' });
+  const skippedButton = getControl(page, 'Go to the first one not yet said');
+  await page.getByTestId('dhikr-salawat').waitFor();
+  await expect(skippedButton).toHaveCount(0);
+  await page.getByTestId('dhikr-salawat').click({ clickCount: 10 });
+  await skippedButton.click();
+  await expectCardAtTop(page, 'repentance');
 });

@@ -19,6 +19,12 @@ export const states: ScreenState[] = [
     prepare: (page) => page.getByTestId('dhikr-salawat').click({ clickCount: 10 }),
   },
   {
+    name: 'skipped',
+    path,
+    parameters: { adhkarFinished: '24' },
+    prepare: (page) => page.getByTestId('dhikr-salawat').click({ clickCount: 10 }),
+  },
+  {
     name: 'text-options',
     path,
     prepare: (page, t) => getControl(page, t('adhkar.display.title')).click(),

@@ -30,3 +30,11 @@ export function findNextUnfinishedIndex(
     (dhikr, index) => index > previousIndex && !isDhikrFinished(dhikr, counts),
   );
 }
+
+/** Returns true if an unfinished dhikr precedes a finished one. */
+export function hasSkippedDhikr(adhkar: CountedDhikr[], counts: DhikrCounts): boolean {
+  const firstIndex = findNextUnfinishedIndex(adhkar, counts);
+  return (
+    firstIndex !== -1 && adhkar.slice(firstIndex).some((dhikr) => isDhikrFinished(dhikr, counts))
+  );
+}

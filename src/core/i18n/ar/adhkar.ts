@@ -18,6 +18,7 @@ export const adhkar: Translation<typeof source> = {
   countOfRepeat: '{{value}} من {{repeat}}',
   decrement: 'التراجع عن مرة من الذكر {{position}}',
   finished: { MORNING: 'تمّت أذكار الصباح.', EVENING: 'تمّت أذكار المساء.' },
+  goToSkipped: 'الانتقال إلى أول ذكر لم يكتمل',
   note: 'الألفاظ كما في «حصن المسلم»، وقد يجمع بين أكثر من رواية. ويختلف أهل العلم في درجة بعضها. ولم تخضع ترجمة المعاني لمراجعة علمية.',
   names: {
     ayatAlKursi: 'آية الكرسي',

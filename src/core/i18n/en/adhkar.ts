@@ -14,6 +14,7 @@ export const adhkar = {
     MORNING: 'That was the last of the morning adhkar.',
     EVENING: 'That was the last of the evening adhkar.',
   },
+  goToSkipped: 'Go to the first one not yet said',
   note: 'The wording follows Hisn al-Muslim, which sometimes joins narrations. Scholars differ on how strong some of them are. The meanings have had no scholarly review.',
   names: {
     ayatAlKursi: 'Ayat al-Kursi',

@@ -99,3 +99,12 @@ describe('loadPassage', () => {
     expect(opening).toBe(loadSurah(1, 'none').ayahs[0]?.arabic);
   });
 });
+
+test.each(ADHKAR_SESSIONS)('every %s item has its three texts and a source', (session) => {
+  const incompleteAdhkar = listAdhkar(session).filter((dhikr) => {
+    const { arabic, transliteration, meaning } =
+      'passage' in dhikr ? loadPassage(dhikr.passage, 'en-pickthall') : dhikr.wording;
+    return [arabic, transliteration, meaning, dhikr.sources].some(({ length }) => length === 0);
+  });
+  expect(incompleteAdhkar).toEqual([]);
+});

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 
 import { FeatureTile } from '../../components/FeatureTile';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useQuranPreload } from '../quran/useQuranPreload';
 import { OpenPalmsIcon } from './OpenPalmsIcon';
+import { useAdhkarPreload } from './useAdhkarPreload';
 
 export function AdhkarTile(): ReactElement {
-  // Both lists begin with Quranic passages.
-  useQuranPreload('text');
+  useAdhkarPreload();
   const { t } = useFormatters();
   const navigation = useNavigation();
   return (

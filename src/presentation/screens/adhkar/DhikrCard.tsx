@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import type { Dhikr } from '../../../data/content/adhkar/Dhikr';
 import { Badge } from '../../components/Badge';
@@ -14,7 +14,8 @@ interface DhikrCardProps {
   dhikr: Dhikr;
   index: number;
   count: number;
-  onChangeCount: (dhikr: Dhikr, delta: 1 | -1) => void;
+  /** Resolves to whether the count was saved. */
+  onChangeCount: (dhikr: Dhikr, delta: 1 | -1) => Promise<boolean>;
   onFinish: (index: number) => void;
 }
 
@@ -51,9 +52,14 @@ export const DhikrCard = memo(function DhikrCard({
   const position = index + 1;
   const remainingCount = dhikr.repeat - count;
 
-  function countDhikr(): void {
-    onChangeCount(dhikr, 1);
-    if (remainingCount === 1) onFinish(index);
+  async function changeCount(delta: 1 | -1): Promise<void> {
+    if (!(await onChangeCount(dhikr, delta))) return;
+    // A live region would also speak when the list recycles this card for another dhikr.
+    const value = Math.min(dhikr.repeat, count + delta);
+    AccessibilityInfo.announceForAccessibility(
+      t('adhkar.countOfRepeat', { value, repeat: dhikr.repeat }),
+    );
+    if (delta === remainingCount) onFinish(index);
   }
 
   return (
@@ -61,7 +67,7 @@ export const DhikrCard = memo(function DhikrCard({
       <Pressable
         role="button"
         testID={`dhikr-${dhikr.id}`}
-        onPress={countDhikr}
+        onPress={() => changeCount(1)}
         className={`gap-2 rounded-card border bg-surface p-4 active:bg-primary-container ${remainingCount === 0 ? 'border-primary' : 'border-border'}`}
       >
         <View className="flex-row items-center gap-2">
@@ -94,7 +100,7 @@ export const DhikrCard = memo(function DhikrCard({
           variant="muted"
           label={t('adhkar.decrement', { position })}
           isDisabled={count === 0}
-          onPress={() => onChangeCount(dhikr, -1)}
+          onPress={() => changeCount(-1)}
         />
       </View>
     </View>

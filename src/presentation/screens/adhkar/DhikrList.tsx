@@ -3,10 +3,15 @@ import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } fro
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { findNextUnfinishedIndex, type DhikrCounts } from '../../../core/adhkar/adhkarProgress';
+import {
+  findNextUnfinishedIndex,
+  hasSkippedDhikr,
+  type DhikrCounts,
+} from '../../../core/adhkar/adhkarProgress';
 import type { AdhkarListKey } from '../../../core/adhkar/dhikrCountSchema';
 import type { Dhikr } from '../../../data/content/adhkar/Dhikr';
 import { changeDhikrCount } from '../../../domain/adhkar/changeDhikrCount';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Footnote } from '../../components/Section';
 import { useDomainAction } from '../../hooks/useDomainAction';
@@ -43,8 +48,8 @@ export function DhikrList({ listKey, adhkar, counts }: DhikrListProps): ReactEle
   );
 
   const scrollToNext = useCallback(
-    (finishedIndex: number) => {
-      const index = findNextUnfinishedIndex(adhkar, countsRef.current, finishedIndex);
+    (previousIndex: number) => {
+      const index = findNextUnfinishedIndex(adhkar, countsRef.current, previousIndex);
       const animated = !isMotionReduced;
       if (index === -1) listRef.current?.scrollToEnd({ animated });
       else void listRef.current?.scrollToIndex({ index, animated });
@@ -78,6 +83,14 @@ export function DhikrList({ listKey, adhkar, counts }: DhikrListProps): ReactEle
         <View className="gap-3 px-4 pb-6">
           {firstUnfinishedIndex === -1 && (
             <Notice icon="check" tone="primary" message={t(`adhkar.finished.${listKey.session}`)} />
+          )}
+          {hasSkippedDhikr(adhkar, counts) && (
+            <Button
+              variant="tonal"
+              icon="arrow-up"
+              label={t('adhkar.goToSkipped')}
+              onPress={() => scrollToNext(-1)}
+            />
           )}
           <Footnote>{t('adhkar.note')}</Footnote>
         </View>

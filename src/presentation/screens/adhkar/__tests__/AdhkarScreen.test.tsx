@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
 
 import { press, renderApp } from '../../../../../test/renderApp';
 import { dhikrCountCollection } from '../../../../data/collections/adhkar';
 import { mockAppState } from '../../../../platform/__tests__/mockAppState';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const path = 'adhkar';
 
@@ -78,4 +82,17 @@ test('keeps the list when Asr begins, and changes it on return to the foreground
   expect(screen.getByRole('radio', { name: 'Morning' })).toBeChecked();
   await act(() => emitAppState('active'));
   expect(screen.getByRole('radio', { name: 'Evening' })).toBeChecked();
+});
+
+test('announces each count to a screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderApp({ path });
+  await countDhikr('ikhlas');
+  expect(announce).toHaveBeenLastCalledWith('1 of 3');
+});
+
+test('keeps the screen awake', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  await renderApp({ path });
+  expect(useKeepAwake).toHaveBeenCalled();
 });
