@@ -40,7 +40,7 @@ const zakatStates: ScreenState[] = [
     name: 'nisab',
     async prepare(page, t) {
       await getControl(page, t('zakat.nisab.open')).click();
-      await getControl(page, t('zakat.nisab.price'), 'textbox').fill('79.25');
+      await getControl(page, t('zakat.nisab.price.gold'), 'textbox').fill('79.25');
     },
   },
   {

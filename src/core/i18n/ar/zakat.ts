@@ -36,6 +36,7 @@ export const zakat: Translation<typeof source> = {
   currency: {
     title: 'العملة',
     search: 'ابحث بالاسم أو الرمز',
+    placeholder: 'الاسم أو الرمز',
     note: 'تغيير العملة لا يحوّل المبالغ التي أدخلتها.',
     noResults: 'لا توجد عملة مطابقة. جرّب رمزها المكوّن من ثلاثة أحرف.',
   },
@@ -46,7 +47,7 @@ export const zakat: Translation<typeof source> = {
     metals: { gold: 'الذهب', silver: 'الفضة' },
     weight: 'الوزن',
     grams: '{{grams}} غ',
-    price: 'سعر الغرام',
+    price: { gold: 'سعر غرام الذهب', silver: 'سعر غرام الفضة' },
     priceHint: 'تحقّق من سعر اليوم، فالتطبيق لا يتصل بالإنترنت.',
     note: 'نصاب الفضة هو الأقل. وكلا الوزنين معمول به، فاتبع ما يفتي به علماء بلدك.',
     submit: 'اعتماد هذا النصاب',

@@ -38,6 +38,7 @@ export const zakat = {
   currency: {
     title: 'Currency',
     search: 'Search by name or code',
+    placeholder: 'Name or code',
     note: 'Changing the currency doesn’t convert your amounts.',
     noResults: 'No currency matches. Try its three-letter code.',
   },
@@ -48,7 +49,7 @@ export const zakat = {
     metals: { gold: 'Gold', silver: 'Silver' },
     weight: 'Weight',
     grams: '{{grams}} g',
-    price: 'Price per gram',
+    price: { gold: 'Gold price per gram', silver: 'Silver price per gram' },
     priceHint: 'Look up today’s price. Bayn doesn’t go online.',
     note: 'Silver gives the lower nisab. Both weights are in use, so follow the one your scholars give.',
     submit: 'Use this nisab',

@@ -33,7 +33,12 @@ export function CurrencySheet({ currency, onSelect, onClose }: CurrencySheetProp
 
   return (
     <Sheet title={t('zakat.currency.title')} subtitle={t('zakat.currency.note')} onClose={onClose}>
-      <SearchField label={t('zakat.currency.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        label={t('zakat.currency.search')}
+        placeholder={t('zakat.currency.placeholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {codes.length === 0 && <EmptyState icon="coins" message={t('zakat.currency.noResults')} />}
       <View className="gap-2">
         {codes.map((code) => (

@@ -74,7 +74,7 @@ export function NisabSheet({ currency, onSubmit, onClose }: NisabSheetProps): Re
         control={control}
         name="pricePerGram"
         currency={currency}
-        label={t('zakat.nisab.price')}
+        label={t(`zakat.nisab.price.${metal}`)}
         hint={t('zakat.nisab.priceHint')}
       />
       <Card>

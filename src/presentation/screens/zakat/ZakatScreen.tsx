@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getCurrencyName } from '../../../core/zakat/currencies';
@@ -41,11 +41,6 @@ const ZakatCalculator = memo(function ZakatCalculator({
     useZakatForm(initialDraft);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
-  const openSheet = useCallback((name: SheetName) => {
-    // Otherwise the keyboard would keep typing into a field behind the sheet.
-    Keyboard.dismiss();
-    setSheetName(name);
-  }, []);
 
   function changeValuesWithUndo(changes: Partial<ZakatFormValues>, message: string): void {
     const previousValues = getValues();
@@ -68,7 +63,7 @@ const ZakatCalculator = memo(function ZakatCalculator({
     <IconButton
       icon="clock-rotate-left"
       label={t('zakat.estimates.title')}
-      onPress={() => openSheet('estimates')}
+      onPress={() => setSheetName('estimates')}
     />
   );
   return (
@@ -88,9 +83,9 @@ const ZakatCalculator = memo(function ZakatCalculator({
         icon="coins"
         label={t('zakat.currency.title')}
         valueText={`${getCurrencyName(currency, language)} · ${currency}`}
-        onPress={() => openSheet('currency')}
+        onPress={() => setSheetName('currency')}
       />
-      <AmountFields control={control} currency={currency} onOpenSheet={openSheet} />
+      <AmountFields control={control} currency={currency} onOpenSheet={setSheetName} />
       <Deferred>
         <BreakdownSection control={control} schema={schema} />
         <Notice message={t('zakat.disclaimer')} />

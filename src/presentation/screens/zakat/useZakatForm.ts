@@ -24,20 +24,25 @@ export function useZakatForm(draft: ZakatDraft): ZakatForm {
   const { decimalSeparator, currencyCode } = useLocalePreferences();
   const saveDraft = useDomainAction(saveZakatDraft);
   const schema = useMemo(() => createZakatFormSchema(decimalSeparator), [decimalSeparator]);
-  const { control, handleSubmit, getValues, reset, subscribe, trigger } = useForm({
+  const { control, handleSubmit, getValues, getFieldState, reset, subscribe, trigger } = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),
     defaultValues: { ...draft, currency: draft.currency ?? getDefaultCurrency(currencyCode) },
   });
   const currency = useWatch({ control, name: 'currency' });
 
-  // An empty nisab is not marked until the user edits it or tries to save.
+  // An empty nisab is not marked until the user edits it or tries to save. `trigger` re-renders
+  // every field, so it is not called for a valid draft.
   const validateFilledFields = useCallback(() => {
-    const filledFields = AMOUNT_FIELDS.filter((field) => getValues(field) !== '');
-    if (filledFields.length > 0) void trigger(filledFields);
-  }, [getValues, trigger]);
+    const invalidFields = schema.safeParse(getValues()).error?.issues.map(({ path }) => path[0]);
+    const outdatedFields = AMOUNT_FIELDS.filter(
+      (field) =>
+        getValues(field) !== '' && (invalidFields?.includes(field) || getFieldState(field).invalid),
+    );
+    if (outdatedFields.length > 0) void trigger(outdatedFields);
+  }, [schema, getValues, getFieldState, trigger]);
 
-  useEffect(validateFilledFields, [validateFilledFields, schema]);
+  useEffect(validateFilledFields, [validateFilledFields]);
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => void saveDraft(getValues()) }),
     [subscribe, saveDraft, getValues],

@@ -57,7 +57,7 @@ it('computes the nisab from a price per gram', async () => {
   await press('Work it out from a price');
   await press('Silver', 'radio');
   await press('612.36 g', 'radio');
-  await enterText('Price per gram', '2');
+  await enterText('Silver price per gram', '2');
   await press('Use this nisab');
   expect(await screen.findByDisplayValue('1,224.72')).toBeOnTheScreen();
 });
