@@ -65,6 +65,7 @@ export function generateCities(): void {
     primaryNames: '|',
     latinScriptNames: '|',
     arabicScriptNames: '|',
+    arabicDisplayNames: '\n',
     regions: '',
     countries: Object.fromEntries(countryCodes.map((code) => [code, createCountry(code)])),
   };
@@ -84,6 +85,9 @@ export function generateCities(): void {
     table.primaryNames += formatIndexEntry(names.primaryNames, offset);
     table.latinScriptNames += formatIndexEntry(names.latinScriptNames, offset);
     table.arabicScriptNames += formatIndexEntry(names.arabicScriptNames, offset);
+    if (city.arabicName !== '') {
+      table.arabicDisplayNames += `${offset.toString(OFFSET_RADIX)},${city.arabicName}\n`;
+    }
   }
   writeGeneratedFile('src/data/content/generated/cities.json', JSON.stringify(table));
 }

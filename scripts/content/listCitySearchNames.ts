@@ -45,7 +45,7 @@ export function listCitySearchNames(city: SourceCity): CitySearchNames {
       (name) => !primaryNames.includes(name),
     ),
     arabicScriptNames: normalizeNames(
-      isLarge || usesArabicScript(city.countryCode) ? unqualifiedNames : [],
+      [city.arabicName, ...(isLarge || usesArabicScript(city.countryCode) ? unqualifiedNames : [])],
       NORMALIZED_ARABIC_PATTERN,
     ),
   };

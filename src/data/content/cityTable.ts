@@ -1,5 +1,7 @@
 export interface City {
   name: string;
+  /** Empty if the table has none. */
+  arabicName: string;
   /** The first-level administrative division, or empty if unknown. */
   region: string;
   /** ISO 3166-1 alpha-2. */
@@ -21,7 +23,7 @@ export interface Country {
 
 /**
  * The generated city data. Its large fields are strings, so loading creates no object per city,
- * and all but `arabicScriptNames` are ASCII, which Hermes stores in one byte per character.
+ * and all but the Arabic ones are ASCII, which Hermes stores in one byte per character.
  *
  * A name index is a run of `|name|other name|:offset` entries, largest city first. Its names are
  * normalised, and `offset` is the position of the city's line in `records`. Offsets are written
@@ -33,6 +35,8 @@ export interface CityTable {
   primaryNames: string;
   latinScriptNames: string;
   arabicScriptNames: string;
+  /** A newline, then one `offset,name` line per city that has an Arabic name to display. */
+  arabicDisplayNames: string;
   /** One `name,searchText,countryCode,timezone` line per pair of region and time zone. */
   regions: string;
   countries: Record<string, Country>;
@@ -66,6 +70,11 @@ export function readRegionSearchText(table: CityTable, regionOffset: number): st
   return `${searchText} ${getCountry(table, countryCode).searchText}`;
 }
 
+function readArabicName({ arabicDisplayNames }: CityTable, offset: number): string {
+  const newlineIndex = arabicDisplayNames.indexOf(`\n${offset.toString(OFFSET_RADIX)},`);
+  return newlineIndex === -1 ? '' : (readFields(arabicDisplayNames, newlineIndex + 1)[1] ?? '');
+}
+
 /** Decodes the city at `offset` in `table.records`. */
 export function readCity(table: CityTable, offset: number): City {
   const [name = '', latitude, longitude] = readFields(table.records, offset);
@@ -74,6 +83,7 @@ export function readCity(table: CityTable, offset: number): City {
   const country = getCountry(table, countryCode);
   return {
     name: decodeURIComponent(name),
+    arabicName: readArabicName(table, offset),
     region: decodeURIComponent(regionName),
     countryCode,
     countryName: country.name,

@@ -1,3 +1,4 @@
+import { isSameLocation } from '../../core/settings/isSameLocation';
 import type { Location } from '../../core/settings/settingsSchema';
 import { deviceStateDocument } from '../../data/collections/settings';
 import { updateDocument } from '../../data/storage/records';
@@ -18,10 +19,7 @@ export async function setLocation(services: Services, location: Location): Promi
   await updateSettings(services, location);
   await acknowledgeDeviceTimezone(services);
   await updateDocument(services.repository, deviceStateDocument, ({ recentLocations }) => {
-    const otherLocations = recentLocations.filter(
-      ({ placeName, timezone }) =>
-        placeName !== location.placeName || timezone !== location.timezone,
-    );
+    const otherLocations = recentLocations.filter((recent) => !isSameLocation(recent, location));
     return { recentLocations: [location, ...otherLocations].slice(0, MAX_RECENT_LOCATION_COUNT) };
   });
 }

@@ -1,3 +1,4 @@
+import arabicCityNames from '../../../../scripts/content/arabicCityNames.json';
 import { isKnownTimezone } from '../../../core/time/getUtcOffsetMinutes';
 import { loadCityTable, readCity } from '../cityTable';
 
@@ -11,6 +12,12 @@ it('holds about 25,000 cities', () => {
 it('gives every city a time zone that the app supports', () => {
   const timezones = [...new Set(cities.map((city) => city.timezone))];
   expect(timezones.filter((timezone) => !isKnownTimezone(timezone))).toEqual([]);
+});
+
+it('gives each listed Arabic name to exactly one city', () => {
+  const expectedNames = Object.values(arabicCityNames).flatMap((names) => Object.values(names));
+  const names = cities.map((city) => city.arabicName).filter(Boolean);
+  expect(names.sort()).toEqual(expectedNames.sort());
 });
 
 it.each(['records', 'regions', 'primaryNames', 'latinScriptNames'] as const)(

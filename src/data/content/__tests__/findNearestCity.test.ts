@@ -1,7 +1,7 @@
 import { findNearestCity } from '../findNearestCity';
 
 it.each([
-  ['Mecca', 21.4225, 39.8262],
+  ['Makkah', 21.4225, 39.8262],
   ['Tromsø', 69.65, 18.96],
   ['Apia', -13.83, -171.76],
 ])('returns %s for %d, %d', (name, latitude, longitude) => {

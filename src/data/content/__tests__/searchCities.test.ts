@@ -1,11 +1,13 @@
 import { searchCities } from '../searchCities';
 
 it.each([
-  ['makkah', 'Mecca', 'SA'],
-  ['Mecca', 'Mecca', 'SA'],
-  ['مكة', 'Mecca', 'SA'],
-  ['مَكَّة المكرمة', 'Mecca', 'SA'],
-  ['madinah', 'Medina', 'SA'],
+  ['makkah', 'Makkah', 'SA'],
+  ['Mecca', 'Makkah', 'SA'],
+  ['مكة', 'Makkah', 'SA'],
+  ['مَكَّة المكرمة', 'Makkah', 'SA'],
+  ['madinah', 'Madinah', 'SA'],
+  ['medina', 'Madinah', 'SA'],
+  ['الخرطوم', 'Khartoum', 'SD'],
   ['القاهرة', 'Cairo', 'EG'],
   ['الرياض، السعودية', 'Riyadh', 'SA'],
   ['sao paulo', 'São Paulo', 'BR'],
@@ -31,6 +33,7 @@ it.each([
 it('returns the region, country, coordinates and time zone', () => {
   expect(searchCities('london, canada')[0]).toEqual({
     name: 'London',
+    arabicName: '',
     region: 'Ontario',
     countryCode: 'CA',
     countryName: 'Canada',

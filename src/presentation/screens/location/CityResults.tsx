@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { Location } from '../../../core/settings/settingsSchema';
-import { searchCities } from '../../../data/content/searchCities';
+import { getCityName } from '../../../data/content/getCityName';
+import { searchCities, type City } from '../../../data/content/searchCities';
 import { createCityLocation } from '../../../domain/location/createLocation';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,6 +25,15 @@ export function CityResults({
   const { t, language } = useFormatters();
   const cities = useMemo(() => searchCities(query).slice(0, MAX_VISIBLE_CITY_COUNT), [query]);
 
+  function formatArea(city: City): string {
+    const isArabic = language === 'ar';
+    // Regions have only Latin names, and a city with an Arabic name is the largest of its name.
+    const region = isArabic && city.arabicName ? '' : city.region;
+    return [region, isArabic ? city.arabicCountryName : city.countryName]
+      .filter(Boolean)
+      .join(t('common.listSeparator'));
+  }
+
   if (cities.length === 0) {
     return (
       <EmptyState
@@ -42,10 +52,8 @@ export function CityResults({
       {cities.map((city, index) => (
         <ListRow
           key={index}
-          title={city.name}
-          subtitle={[city.region, language === 'ar' ? city.arabicCountryName : city.countryName]
-            .filter(Boolean)
-            .join(t('common.listSeparator'))}
+          title={getCityName(city, language)}
+          subtitle={formatArea(city)}
           trailing={null}
           onPress={() => onSelect(createCityLocation(city))}
         />
