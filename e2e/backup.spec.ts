@@ -21,7 +21,7 @@ test('an exported file restores the same data after an erase and a restart', asy
   const exportedFile = await exportFile(page);
   await getControl(page, /^Erase all data/).click();
   await getControl(page, 'Erase everything').click();
-  await getControl(page, 'Use my location').click();
+  await getControl(page, 'Use current location').click();
   await getControl(page, 'Search for a city', 'textbox').fill('cairo');
   await getControl(page, /^Cairo, /)
     .first()

@@ -47,8 +47,10 @@ test("a traveller from New York gets Makkah's times and reminders", async ({ pag
   );
 
   await getControl(page, 'Update location').click();
-  await chooseCity(page, 'makkah', /^(Makkah|Mecca),/);
+  await chooseCity(page, 'makkah', /^Makkah,/);
+  await getControl(page, 'Use the local method').click();
 
+  await expect(getControl(page, /Saudi Arabia$/)).toBeVisible();
   await expect(getControl(page, 'Dhuhr 12:35', 'checkbox')).toBeVisible();
   await expect(getControl(page, 'Update location')).toBeHidden();
   await expect
@@ -59,4 +61,32 @@ test("a traveller from New York gets Makkah's times and reminders", async ({ pag
         triggerTimestampMs: Date.parse('2027-02-15T09:35:00Z'),
       }),
     );
+});
+
+test('Today, More and the reminders follow a June week in London without a restart', async ({
+  page,
+}) => {
+  await openApp(page, '', {
+    now: '2027-06-16T12:00:00+01:00',
+    settings: '{"method":"MOONSIGHTING_COMMITTEE"}',
+  });
+  await getControl(page, 'Location: London').waitFor();
+
+  for (let day = 17; day <= 23; day += 1) {
+    // 17 June 2027 is 12 Muharram 1449.
+    const hijriDate = `${day - 5} Muharram 1449`;
+    await setNow(page, `2027-06-${day}T00:20:00+01:00`);
+    await expect(page.getByText(`${day} June 2027 · ${hijriDate}`)).toBeVisible();
+    await getControl(page, 'Mark Isha as prayed').click();
+    await expect(getControl(page, 'Isha prayed')).toBeVisible();
+    // The mark belongs to the previous date, so none of the new date's times has one.
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+    await expect
+      .poll(() => page.evaluate(async () => (await previewServices.scheduler.listPending()).length))
+      .toBe(7 * 5);
+
+    await getControl(page, 'More', 'tab').click();
+    await expect(getControl(page, `Hijri calendar, ${hijriDate}`)).toBeVisible();
+    await getControl(page, 'Today', 'tab').click();
+  }
 });

@@ -14,7 +14,7 @@ test('acceptance check 1: refusing location and picking a city shows its six tim
   page,
 }) => {
   await openApp(page, '', { sample: 'none', now: NOW, position: 'DENIED' });
-  await getControl(page, 'Use my location').click();
+  await getControl(page, 'Use current location').click();
   await getControl(page, 'Search for a city', 'textbox').fill('london');
   await getControl(page, /^London, England/).click();
   await getControl(page, /^Moonsighting Committee/).click();

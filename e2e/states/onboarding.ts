@@ -7,7 +7,7 @@ import type { ScreenState } from '../support/screenStates';
 const parameters = { sample: 'none' };
 
 async function refuseLocation(page: Page, t: TFunction) {
-  await getControl(page, t('onboarding.welcome.useLocation')).click();
+  await getControl(page, t('location.useCurrent')).click();
 }
 
 async function searchCity(page: Page, t: TFunction, query: string) {
@@ -22,13 +22,14 @@ async function openCoordinates(page: Page, t: TFunction) {
 
 async function chooseLondon(page: Page, t: TFunction) {
   await searchCity(page, t, 'london');
-  await getControl(page, /^London, England/).click();
+  await getControl(page, /^(London, England|لندن)/).click();
 }
 
 export const states: ScreenState[] = [
   { name: 'welcome', parameters },
   { name: 'location-refused', parameters, prepare: refuseLocation },
   { name: 'city-results', parameters, prepare: (page, t) => searchCity(page, t, 'lond') },
+  { name: 'arabic-query', parameters, prepare: (page, t) => searchCity(page, t, 'الم') },
   { name: 'no-city', parameters, prepare: (page, t) => searchCity(page, t, 'qqqq') },
   {
     name: 'invalid-coordinates',
@@ -48,6 +49,11 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'method', parameters, prepare: chooseLondon },
+  {
+    name: 'method-without-location',
+    parameters,
+    prepare: (page, t) => getControl(page, t('onboarding.welcome.skip')).click(),
+  },
   {
     name: 'reminders',
     parameters,

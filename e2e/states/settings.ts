@@ -15,6 +15,11 @@ export const states: ScreenState[] = [
   { name: 'more', path: 'more' },
   { name: 'list', path: 'settings', height: 1500 },
   { name: 'location', path: 'location' },
+  {
+    name: 'method-change',
+    path: 'location',
+    prepare: (page) => getControl(page, /^Makkah,/).click(),
+  },
   createSheetState('method', 'settings.method.title'),
   {
     ...createSheetState('custom-method', 'settings.method.title'),

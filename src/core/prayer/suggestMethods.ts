@@ -1,5 +1,5 @@
 import { CALCULATION_METHODS } from '../settings/settingsSchema';
-import type { AsrMethod, CalculationMethod } from '../settings/settingsSchema';
+import type { AsrMethod, CalculationMethod, Settings } from '../settings/settingsSchema';
 
 export interface MethodSuggestion {
   method: CalculationMethod;
@@ -35,4 +35,14 @@ export function suggestMethods(countryCode: string): MethodSuggestion {
     method: method ?? 'MWL',
     asr: HANAFI_COUNTRY_CODES.includes(countryCode) ? 'HANAFI' : 'STANDARD',
   };
+}
+
+/** Returns the method to offer after a move to `countryCode`, or null if there is none. */
+export function suggestMethodChange(
+  previous: Pick<Settings, 'countryCode' | 'method'>,
+  countryCode: string,
+): CalculationMethod | null {
+  if (countryCode === '' || countryCode === previous.countryCode) return null;
+  const { method } = suggestMethods(countryCode);
+  return method === previous.method ? null : method;
 }

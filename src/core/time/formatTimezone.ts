@@ -1,6 +1,11 @@
+/** Returns `America/New York` for `America/New_York`. */
+export function formatTimezoneId(timezone: string): string {
+  return timezone.replaceAll('_', ' ');
+}
+
 /** Returns `New York` for `America/New_York`. */
 export function formatTimezoneName(timezone: string): string {
-  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return formatTimezoneId(timezone.slice(timezone.lastIndexOf('/') + 1));
 }
 
 /** Returns `UTC+3` or `UTC−3:30`. */

@@ -8,6 +8,7 @@ export const location: Translation<typeof source> = {
   useCurrentHint: 'يُقرأ مرة واحدة ويبقى على هذا الهاتف',
   locating: 'جارٍ تحديد موقعك…',
   recent: 'المواقع الأخيرة',
+  inUse: 'قيد الاستخدام',
   notSet: 'غير محدد',
   near: 'قرب {{name}}',
   noResults: 'لا توجد مدينة تطابق «{{query}}». جرّب مدينة أكبر قريبة أو أدخل الإحداثيات.',
@@ -16,6 +17,13 @@ export const location: Translation<typeof source> = {
     DISABLED: 'خدمة الموقع متوقفة على هذا الهاتف. ابحث عن مدينتك.',
     TIMEOUT: 'استغرق تحديد موقعك وقتًا طويلًا. ابحث عن مدينتك.',
     UNAVAILABLE: 'تعذّر تحديد موقعك. ابحث عن مدينتك.',
+  },
+  methodChange: {
+    title: 'هل تستخدم الطريقة المحلية؟',
+    message:
+      'طريقة الحساب المعتادة في {{placeName}} هي «{{suggestedMethod}}». وطريقتك «{{currentMethod}}»، فقد تختلف مواقيتك عن مواقيت المساجد هناك.',
+    confirm: 'استخدام الطريقة المحلية',
+    cancel: 'الإبقاء على طريقتي',
   },
   coordinates: {
     title: 'إدخال الإحداثيات',

@@ -7,7 +7,6 @@ export const onboarding: Translation<typeof source> = {
     title: 'يومك بين الصلوات',
     message:
       'يحتاج بَيْن إلى معرفة مكانك لحساب مواقيت الصلاة. يبقى موقعك، ككل شيء هنا، على هذا الهاتف.',
-    useLocation: 'استخدام موقعي',
     chooseCity: 'اختيار مدينة',
     skip: 'التخطي الآن',
     importBackup: 'استيراد نسخة احتياطية',

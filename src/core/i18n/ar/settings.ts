@@ -12,7 +12,7 @@ export const settings: Translation<typeof source> = {
   },
   preview: 'اليوم في {{placeName}}',
   previewNeedsLocation: 'بعد تحديد موقعك تظهر مواقيت اليوم هنا.',
-  suggested: 'المعتاد في بلدك',
+  suggested: 'المعتاد في هذا البلد',
   method: {
     title: 'طريقة الحساب',
     angles: 'الفجر {{fajrAngle}}° · العشاء {{ishaAngle}}°',

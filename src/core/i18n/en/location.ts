@@ -5,6 +5,7 @@ export const location = {
   useCurrentHint: 'Read once, and kept on this phone',
   locating: 'Finding your location…',
   recent: 'Recent',
+  inUse: 'In use',
   notSet: 'Not set',
   near: 'Near {{name}}',
   noResults: 'No city matches “{{query}}”. Try a larger city nearby, or enter coordinates.',
@@ -13,6 +14,13 @@ export const location = {
     DISABLED: 'Location is turned off on this phone. Search for your city instead.',
     TIMEOUT: 'Finding your location took too long. Search for your city instead.',
     UNAVAILABLE: 'We couldn’t find your location. Search for your city instead.',
+  },
+  methodChange: {
+    title: 'Use the local method?',
+    message:
+      'The usual calculation method in {{placeName}} is “{{suggestedMethod}}”. Yours is “{{currentMethod}}”, so your times may differ from the local mosques’.',
+    confirm: 'Use the local method',
+    cancel: 'Keep my method',
   },
   coordinates: {
     title: 'Enter coordinates',

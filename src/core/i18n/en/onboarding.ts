@@ -4,7 +4,6 @@ export const onboarding = {
     title: 'Your day, between the prayers',
     message:
       'Bayn needs to know where you are to work out your prayer times. Your location, like everything else here, stays on this phone.',
-    useLocation: 'Use my location',
     chooseCity: 'Choose a city',
     skip: 'Skip for now',
     importBackup: 'Import a backup',

@@ -9,7 +9,7 @@ export const settings = {
   },
   preview: 'Today in {{placeName}}',
   previewNeedsLocation: 'Once you set a location, today’s times appear here.',
-  suggested: 'Usual in your country',
+  suggested: 'Usual in this country',
   method: {
     title: 'Calculation method',
     angles: 'Fajr {{fajrAngle}}° · Isha {{ishaAngle}}°',

@@ -1,4 +1,4 @@
-import { suggestMethods } from '../suggestMethods';
+import { suggestMethodChange, suggestMethods } from '../suggestMethods';
 
 test.each([
   ['GB', 'MOONSIGHTING_COMMITTEE', 'STANDARD'],
@@ -13,3 +13,16 @@ test.each([
 ])('country code "%s" gives %s and the %s Asr', (countryCode, method, asr) => {
   expect(suggestMethods(countryCode)).toEqual({ method, asr });
 });
+
+it.each([
+  ['US', 'ISNA', 'SA', 'SAUDI_ARABIA'],
+  ['', 'MWL', 'GB', 'MOONSIGHTING_COMMITTEE'],
+  ['GB', 'MWL', 'GB', null],
+  ['US', 'ISNA', 'CA', null],
+  ['US', 'ISNA', '', null],
+] as const)(
+  'after "%s" with %s, offers for "%s": %s',
+  (countryCode, method, nextCountryCode, expected) => {
+    expect(suggestMethodChange({ countryCode, method }, nextCountryCode)).toBe(expected);
+  },
+);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { coordinatesFormSchema } from '../../../core/settings/coordinatesFormSchema';
 import type { Coordinates, Location } from '../../../core/settings/settingsSchema';
+import { formatTimezoneId } from '../../../core/time/formatTimezone';
 import { findTimezone } from '../../../data/content/findTimezone';
 import { createCoordinatesLocation } from '../../../domain/location/createLocation';
 import { FormSheet } from '../../components/FormSheet';
@@ -60,12 +61,16 @@ export function CoordinatesSheet({ onSelect, onClose }: CoordinatesSheetProps): 
           icon="clock"
           label={t('location.timezone.title')}
           placeholder={t('location.timezone.placeholder')}
-          valueText={timezone?.replaceAll('_', ' ')}
+          valueText={timezone && formatTimezoneId(timezone)}
           onPress={() => setIsChoosingTimezone(true)}
         />
       </FormSheet>
       {isChoosingTimezone && (
-        <TimezoneSheet onSelect={setChosenTimezone} onClose={() => setIsChoosingTimezone(false)} />
+        <TimezoneSheet
+          currentTimezone={timezone}
+          onSelect={setChosenTimezone}
+          onClose={() => setIsChoosingTimezone(false)}
+        />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Location } from '../../../core/settings/settingsSchema';
+import { formatTimezoneId } from '../../../core/time/formatTimezone';
 import { deviceStateDocument } from '../../../data/collections/settings';
 import { ListCard } from '../../components/Card';
 import { CheckCircle } from '../../components/CheckCircle';
@@ -22,20 +23,20 @@ export function RecentLocations({
   return (
     <Section label={t('location.recent')}>
       <ListCard>
-        {recentLocations.map((location) => (
-          <ListRow
-            key={`${location.placeName}/${location.timezone}`}
-            icon="clock-rotate-left"
-            tone="neutral"
-            title={location.placeName}
-            subtitle={location.timezone.replaceAll('_', ' ')}
-            trailing={
-              location.latitude === latitude &&
-              location.longitude === longitude && <CheckCircle isChecked />
-            }
-            onPress={() => onSelect(location)}
-          />
-        ))}
+        {recentLocations.map((location) => {
+          const isInUse = location.latitude === latitude && location.longitude === longitude;
+          return (
+            <ListRow
+              key={`${location.placeName}/${location.timezone}`}
+              icon="clock-rotate-left"
+              tone="neutral"
+              title={location.placeName}
+              subtitle={isInUse ? t('location.inUse') : formatTimezoneId(location.timezone)}
+              trailing={isInUse && <CheckCircle isChecked />}
+              onPress={() => onSelect(location)}
+            />
+          );
+        })}
       </ListCard>
     </Section>
   );

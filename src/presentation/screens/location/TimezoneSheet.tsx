@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
-import { formatUtcOffset } from '../../../core/time/formatTimezone';
-import { getUtcOffsetMinutes, listTimezones } from '../../../core/time/getUtcOffsetMinutes';
+import { formatTimezoneId, formatUtcOffset } from '../../../core/time/formatTimezone';
+import {
+  getUtcOffsetMinutes,
+  isKnownTimezone,
+  listTimezones,
+} from '../../../core/time/getUtcOffsetMinutes';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -10,22 +14,36 @@ import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useCurrentMinuteMs } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalePreferences } from '../../hooks/useLocalePreferences';
 
 const MAX_VISIBLE_TIMEZONE_COUNT = 20;
 
+function searchTimezones(query: string): string[] {
+  const normalizedQuery = normalizeSearchText(query);
+  return listTimezones()
+    .filter((timezone) => normalizeSearchText(timezone).includes(normalizedQuery))
+    .slice(0, MAX_VISIBLE_TIMEZONE_COUNT);
+}
+
 interface TimezoneSheetProps {
+  currentTimezone: string | undefined;
   onSelect: (timezone: string) => void;
   onClose: () => void;
 }
 
-export function TimezoneSheet({ onSelect, onClose }: TimezoneSheetProps): ReactElement {
+export function TimezoneSheet({
+  currentTimezone = 'UTC',
+  onSelect,
+  onClose,
+}: TimezoneSheetProps): ReactElement {
   const { t } = useFormatters();
   const nowMs = useCurrentMinuteMs();
   const [query, setQuery] = useState('');
-  const normalizedQuery = normalizeSearchText(query);
-  const timezones = listTimezones()
-    .filter((timezone) => normalizeSearchText(timezone).includes(normalizedQuery))
-    .slice(0, MAX_VISIBLE_TIMEZONE_COUNT);
+  const { timezone: deviceTimezone } = useLocalePreferences();
+  const timezones =
+    query.trim() === ''
+      ? [...new Set([currentTimezone, deviceTimezone, 'UTC'])].filter(isKnownTimezone)
+      : searchTimezones(query);
 
   return (
     <Sheet title={t('location.timezone.title')} onClose={onClose}>
@@ -42,7 +60,7 @@ export function TimezoneSheet({ onSelect, onClose }: TimezoneSheetProps): ReactE
           {timezones.map((timezone) => (
             <ListRow
               key={timezone}
-              title={timezone.replaceAll('_', ' ')}
+              title={formatTimezoneId(timezone)}
               subtitle={formatUtcOffset(getUtcOffsetMinutes(nowMs, timezone))}
               trailing={null}
               onPress={() => {

@@ -7,6 +7,7 @@ import {
 import { reminderPreferencesDocument } from '../../../data/collections/reminders';
 import { requestNotificationPermission } from '../../../domain/reminders/requestPrerequisite';
 import { updateReminderPreferences } from '../../../domain/reminders/updateReminderSettings';
+import { declineReminders } from '../../../domain/settings/declineReminders';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -49,7 +50,8 @@ export function RemindersStep({ onBack, onFinish }: RemindersStepProps): ReactEl
   const savedMode = useDocument(reminderPreferencesDocument).FAJR.mode;
   const savePreferences = useDomainAction(updateReminderPreferences);
   const requestPermission = useDomainAction(requestNotificationPermission);
-  const [mode, setMode] = useState<ReminderMode>(savedMode);
+  const saveRefusal = useDomainAction(declineReminders);
+  const [mode, setMode] = useState<ReminderMode>(savedMode === 'OFF' ? 'GENTLE' : savedMode);
   const [isRequesting, setIsRequesting] = useState(false);
   const [isChoosingSound, setIsChoosingSound] = useState(false);
 
@@ -60,6 +62,11 @@ export function RemindersStep({ onBack, onFinish }: RemindersStepProps): ReactEl
     setIsRequesting(false);
     if (mode === 'ADHAN') setIsChoosingSound(true);
     else onFinish();
+  }
+
+  async function skipReminders(): Promise<void> {
+    await saveRefusal();
+    onFinish();
   }
 
   if (isChoosingSound) {
@@ -75,7 +82,7 @@ export function RemindersStep({ onBack, onFinish }: RemindersStepProps): ReactEl
             isBusy={isRequesting}
             onPress={enableReminders}
           />
-          <Button variant="text" label={t('onboarding.reminders.skip')} onPress={onFinish} />
+          <Button variant="text" label={t('onboarding.reminders.skip')} onPress={skipReminders} />
         </>
       }
     >

@@ -40,7 +40,7 @@ export function WelcomeStep({
         <>
           <Button
             icon="location-crosshairs"
-            label={t(isLocating ? 'location.locating' : 'onboarding.welcome.useLocation')}
+            label={t(isLocating ? 'location.locating' : 'location.useCurrent')}
             isBusy={isLocating}
             onPress={requestLocation}
           />

@@ -132,7 +132,7 @@ describe('erase', () => {
     await press(/^Erase all data/);
     await press('Erase everything');
     await expectText('All data was erased.');
-    expect(screen.getByRole('button', { name: 'Use my location' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Use current location' })).toBeOnTheScreen();
   });
 
   it('clears the widgets that an import refreshed', async () => {

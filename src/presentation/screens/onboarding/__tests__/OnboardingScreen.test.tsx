@@ -4,6 +4,7 @@ import { createPickedFile } from '../../../../../dev/fakes/createFakeBackupFileS
 import { createFakeStorage } from '../../../../../dev/fakes/createFakeStorage';
 import version1Backup from '../../../../../test/fixtures/version1/backup.json';
 import { enterText, press, renderApp } from '../../../../../test/renderApp';
+import { reminderPreferencesDocument } from '../../../../data/collections/reminders';
 import { settingsDocument } from '../../../../data/collections/settings';
 
 function renderFreshInstall(parameters = {}) {
@@ -25,11 +26,12 @@ async function enterCoordinates(latitude, longitude) {
 async function finishOnboarding() {
   await press('Continue');
   await press('Not now');
+  await screen.findByRole('tab', { name: 'Today' });
 }
 
 it('acceptance check 1: refusing location and picking a city shows its six times', async () => {
   await renderFreshInstall({ position: 'DENIED' });
-  await press('Use my location');
+  await press('Use current location');
   await chooseCity('london', /^London, England/);
   await press(/^Moonsighting Committee/);
   await press(/^Muslim World League/, 'radio');
@@ -53,7 +55,7 @@ it.each(['DISABLED', 'TIMEOUT', 'UNAVAILABLE'])(
   'opens the city search after %s',
   async (position) => {
     await renderFreshInstall({ position });
-    await press('Use my location');
+    await press('Use current location');
     expect(await screen.findByText(/Search for your city instead/)).toBeOnTheScreen();
   },
 );
@@ -63,7 +65,7 @@ it("names a position from the nearest city and uses the device's zone", async ()
     position: '53.48,-2.24',
     timezone: 'Europe/Dublin',
   });
-  await press('Use my location');
+  await press('Use current location');
   await screen.findByText('Today in Manchester');
   expect(await services.repository.load(settingsDocument)).toMatchObject({
     latitude: 53.48,
@@ -103,7 +105,35 @@ it('does not repeat after a restart', async () => {
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });
 
+it.each([
+  ['granted', '', 'OFF'],
+  ['not granted', 'NOTIFICATIONS', 'GENTLE'],
+])(
+  'after "Not now" with notifications %s (denied="%s"), the mode is %s',
+  async (_, denied, mode) => {
+    const { services } = await renderFreshInstall({ denied });
+    await press('Skip for now');
+    await finishOnboarding();
+    expect((await services.repository.load(reminderPreferencesDocument)).FAJR.mode).toBe(mode);
+  },
+);
+
+it('lists and stores a city under its Arabic name in the Arabic interface', async () => {
+  await renderFreshInstall({ language: 'ar' });
+  await press('اختيار مدينة');
+  await enterText('ابحث عن مدينة', 'cairo');
+  await press('القاهرة, مصر');
+  expect(await screen.findByText('اليوم في القاهرة')).toBeOnTheScreen();
+});
+
 describe('manual coordinates', () => {
+  it("offers the device's zone without a search", async () => {
+    await renderFreshInstall({ timezone: 'Europe/Dublin' });
+    await enterCoordinates('21.4225', '39.8262');
+    await press(/^Time zone/);
+    expect(screen.getByRole('button', { name: 'Europe/Dublin, UTC+0' })).toBeOnTheScreen();
+  });
+
   it('accepts a decimal comma and derives the zone', async () => {
     const { services } = await renderFreshInstall();
     await enterCoordinates('21,4225', '39.8262');

@@ -38,16 +38,32 @@ it('hides the high-latitude rule near the equator', async () => {
   expect(screen.queryByText('High-latitude rule')).toBeNull();
 });
 
-it('keeps both methods when the location changes country', async () => {
-  const { services } = await renderSettings();
+it.each([
+  ['Keep my method', 'MWL'],
+  ['Use the local method', 'KARACHI'],
+])(
+  'after a change of country and "%s", the method is %s and Asr is unchanged',
+  async (answer, method) => {
+    const { services } = await renderSettings();
+    await press(/^Location, London/);
+    await enterText('Search for a city', 'karachi');
+    await press(/^Karachi, Sindh/);
+    await press(answer);
+    await screen.findByRole('button', { name: 'Location, Karachi' });
+    expect(await services.repository.load(settingsDocument)).toMatchObject({
+      method,
+      asr: 'STANDARD',
+    });
+  },
+);
+
+it('announces which recent location is in use', async () => {
+  await renderSettings();
   await press(/^Location, London/);
-  await enterText('Search for a city', 'karachi');
-  await press(/^Karachi, Sindh/);
-  await screen.findByRole('button', { name: 'Location, Karachi' });
-  expect(await services.repository.load(settingsDocument)).toMatchObject({
-    method: 'MWL',
-    asr: 'STANDARD',
-  });
+  await enterText('Search for a city', 'leeds');
+  await press(/^Leeds, England/);
+  await press('Location, Leeds');
+  expect(await screen.findByRole('button', { name: 'Leeds, In use' })).toBeOnTheScreen();
 });
 
 it('previews the adjusted Hijri date', async () => {
