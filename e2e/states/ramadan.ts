@@ -62,5 +62,6 @@ export const states: ScreenState[] = [
     parameters: { now: '2027-03-08T19:00:00Z', settings },
     prepare: (page) => page.getByRole('radio').last().click(),
   },
+  { name: 'before-fajr-of-eid', path, parameters: { now: '2027-03-09T03:30:00Z', settings } },
   { name: 'today-after-eid', parameters: { now: '2027-03-11T13:00:00Z', settings }, height: 1000 },
 ];

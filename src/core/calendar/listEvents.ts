@@ -48,13 +48,25 @@ export function listDateEvents(date: IsoDate, hijriAdjust: number): CalendarEven
   );
 }
 
-/** Returns the events of `today`, then those that begin the next day. */
-export function listEventMentions(today: IsoDate, hijriAdjust: number): EventOnDate[] {
-  const tomorrow = addDays(today, 1);
-  return [
-    ...listDateEvents(today, hijriAdjust).map((event) => ({ event, date: today })),
-    ...listDateEvents(tomorrow, hijriAdjust)
-      .filter(({ start }) => start === tomorrow)
-      .map((event) => ({ event, date: tomorrow })),
+/**
+ * Returns the night that is still under way if `isBeforeFajr`, then the events of `today`, then
+ * those that begin the next day. Each event is listed once.
+ */
+export function listEventMentions(
+  today: IsoDate,
+  hijriAdjust: number,
+  isBeforeFajr = false,
+): EventOnDate[] {
+  const listMentions = (dayOffset: number): EventOnDate[] => {
+    const date = addDays(today, dayOffset);
+    return listDateEvents(date, hijriAdjust).map((event) => ({ event, date }));
+  };
+  const mentions = [
+    ...(isBeforeFajr ? listMentions(-1).filter(({ event }) => event.kind === 'NIGHT') : []),
+    ...listMentions(0),
+    ...listMentions(1),
   ];
+  return mentions.filter(
+    ({ event }, index) => mentions.findIndex((other) => other.event.id === event.id) === index,
+  );
 }

@@ -20,6 +20,8 @@ export interface FastingDay {
   sightingEvening: SightingEvening | undefined;
   /** Whether `date` is a fasting day, or can still become one through an answer. */
   hasCountdown: boolean;
+  /** The day of Ramadan whose fast began last, until the next Fajr. */
+  statusDate: IsoDate | undefined;
 }
 
 /** Returns the date of the fast that is under way or, after Maghrib, of the next one. */
@@ -44,6 +46,7 @@ export function findFastingDay(currentEvent: PrayerEvent, records: RamadanRecord
     // An unanswered question stays through the next day, for a user who was offline that evening.
     sightingEvening: isNight || isUnanswered ? evening : undefined,
     hasCountdown: isInRamadan || (isNight && isUnanswered),
+    statusDate: isDateInRange(currentEvent.date, period) ? currentEvent.date : undefined,
   };
 }
 

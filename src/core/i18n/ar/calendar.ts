@@ -23,6 +23,8 @@ export const calendar: Translation<typeof source> = {
   inDays_few: 'بعد {{count}} أيام',
   inDays_many: 'بعد {{count}} يومًا',
   inDays_other: 'بعد {{count}} يوم',
+  yesterday: 'أمس',
+  untilFajr: 'حتى الفجر',
   tomorrow: 'غدًا',
   tonight: 'الليلة',
   tomorrowNight: 'مساء الغد',

@@ -10,11 +10,12 @@ import { NoLocationState } from '../../components/NoLocationState';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
-import { EventList, YearEvents } from './EventList';
+import { EventList } from './EventList';
 import { formatSupportedYears } from './formatCalendarText';
 import { HijriAdjustNote } from './HijriAdjustNote';
 import { MonthGrid } from './MonthGrid';
 import { Timetable } from './Timetable';
+import { YearEvents } from './YearEvents';
 
 export const CALENDAR_VIEWS = ['month', 'timetable', 'events'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];

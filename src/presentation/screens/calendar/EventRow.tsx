@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 
 import type { EventId } from '../../../core/calendar/eventDefinitions';
 import type { CalendarEvent } from '../../../core/calendar/listEvents';
+import type { IconSource } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatEventDates } from './formatCalendarText';
+import { FullMoonIcon } from './FullMoonIcon';
 
-const EVENT_ICONS: Partial<Record<EventId, string>> = {
-  whiteDays: 'circle',
+const EVENT_ICONS: Partial<Record<EventId, IconSource>> = {
+  whiteDays: FullMoonIcon,
   ramadan: 'star-and-crescent',
   eidAlFitr: 'mosque',
   eidAlAdha: 'mosque',

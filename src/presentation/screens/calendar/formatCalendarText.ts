@@ -1,6 +1,6 @@
 import type { Source } from '../../../core/calendar/eventDefinitions';
-import type { CalendarEvent } from '../../../core/calendar/listEvents';
-import { SUPPORTED_DATE_RANGE, type DateRange } from '../../../core/time/isoDate';
+import type { CalendarEvent, EventOnDate } from '../../../core/calendar/listEvents';
+import { SUPPORTED_DATE_RANGE, type DateRange, type IsoDate } from '../../../core/time/isoDate';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
 
 /** States the year once, unless the range spans two. */
@@ -20,6 +20,23 @@ export function formatEventDates(formatters: Formatters, event: CalendarEvent): 
     : formatDateRange(formatters, event);
   if (event.kind !== 'NIGHT') return dates;
   return t(isSingleDate ? 'calendar.evening' : 'calendar.evenings', { dates });
+}
+
+/** `date` is at most one day from `today`. */
+export function formatRelativeDay({ t }: Formatters, date: IsoDate, today: IsoDate): string {
+  if (date === today) return t('common.today');
+  return t(date < today ? 'calendar.yesterday' : 'calendar.tomorrow');
+}
+
+/** `date` is a date of `event`, at most one day from `today`. */
+export function formatRelativeEventDay(
+  formatters: Formatters,
+  { event, date }: EventOnDate,
+  today: IsoDate,
+): string {
+  if (event.kind !== 'NIGHT') return formatRelativeDay(formatters, date, today);
+  if (date === today) return formatters.t('calendar.tonight');
+  return formatters.t(date < today ? 'calendar.untilFajr' : 'calendar.tomorrowNight');
 }
 
 export function formatSource({ t }: Formatters, [collection, reference]: Source): string {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
 import type { FastStatus } from '../../../core/ramadan/ramadanSchemas';
@@ -21,22 +21,6 @@ interface FastDayCellProps {
   onSelect: (date: IsoDate) => void;
 }
 
-const DayHeading = memo(function DayHeading({
-  day,
-  status,
-}: Pick<FastDayCellProps, 'day' | 'status'>): ReactElement {
-  const style = status && STATUS_STYLES[status];
-  const tone = style && TONES[style.tone];
-  return (
-    <View className="flex-row items-center gap-1 pt-1">
-      <Text variant="rowTitle" weight="bold" color={tone?.color}>
-        {day}
-      </Text>
-      {style && <Icon source={style.icon} size={11} color={tone?.color} />}
-    </View>
-  );
-});
-
 export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): ReactElement {
   const { date, day, status, isToday, isEid, settings, onSelect } = props;
   const { t, formatDate, formatTimeParts } = useFormatters();
@@ -53,7 +37,8 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
     status ? t(`ramadan.statuses.${status}`) : t('ramadan.status.none'),
     ...(isToday ? [t('common.today')] : []),
   ].join(t('common.listSeparator'));
-  const tone = status && TONES[STATUS_STYLES[status].tone];
+  const statusStyle = status && STATUS_STYLES[status];
+  const tone = statusStyle && TONES[statusStyle.tone];
   const borderClassName = isToday ? 'border-2 border-primary' : 'border border-border p-px';
   return (
     <Pressable
@@ -62,7 +47,10 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
       onPress={() => onSelect(date)}
       className={`min-h-11 flex-1 items-center rounded-[14px] active:opacity-60 ${borderClassName} ${tone?.className ?? 'bg-surface'}`}
     >
-      <DayHeading day={day} status={status} />
+      <Text variant="rowTitle" weight="bold" color={tone?.color} className="pt-1">
+        {statusStyle ? `${day} ` : day}
+        {statusStyle && <Icon source={statusStyle.icon} size={11} color={tone?.color} />}
+      </Text>
       <Text variant="small" weight="regular" color="textSecondary" align="center">
         {dateText}
       </Text>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { convertToHijri } from '../../../core/hijri/convertToHijri';
 import { FIRST_RAMADAN_YEAR, LAST_RAMADAN_YEAR } from '../../../core/ramadan/ramadanGrid';
 import { getRamadanPeriod, type RamadanRecords } from '../../../core/ramadan/ramadanPeriod';
+import { Deferred } from '../../components/Deferred';
 import { PeriodNavigator } from '../../components/PeriodNavigator';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -29,7 +30,9 @@ export function RamadanYear({ records }: { records: RamadanRecords }): ReactElem
         onNext={year < lastYear ? () => setYear(year + 1) : undefined}
       />
       <FastGrid period={period} records={records} />
-      <SightingSection period={period} />
+      <Deferred>
+        <SightingSection period={period} />
+      </Deferred>
     </>
   );
 }

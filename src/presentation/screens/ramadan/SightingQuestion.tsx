@@ -2,16 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
-  findSightingShift,
   getBoundaryDate,
   type RamadanPeriod,
-  type RamadanRecords,
   type SightingEvening,
 } from '../../../core/ramadan/ramadanPeriod';
-import { MAX_HIJRI_ADJUST_DAYS } from '../../../core/settings/settingsSchema';
-import { addDays, type IsoDate } from '../../../core/time/isoDate';
-import { alignHijriDate, saveMoonSighting } from '../../../domain/ramadan/saveMoonSighting';
-import { Notice } from '../../components/Notice';
+import { addDays } from '../../../core/time/isoDate';
+import { saveMoonSighting } from '../../../domain/ramadan/saveMoonSighting';
 import { OptionCard } from '../../components/OptionCard';
 import { Footnote } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -50,36 +46,11 @@ export function SightingQuestion({ evening, period }: SightingQuestionProps): Re
       </View>
       {evening.hasMonthEnded === undefined && (
         <Footnote>
-          {t('ramadan.sighting.unanswered', {
+          {t(`ramadan.sighting.${evening.boundary}.unanswered`, {
             date: formatDate(getBoundaryDate(period, evening), 'medium'),
           })}
         </Footnote>
       )}
     </View>
-  );
-}
-
-interface SightingShiftNoticeProps {
-  today: IsoDate;
-  period: RamadanPeriod;
-  records: RamadanRecords;
-}
-
-/** Offers the `hijriAdjust` with which every Hijri date agrees with the user's sighting. */
-export function SightingShiftNotice(props: SightingShiftNoticeProps): ReactElement | null {
-  const { today, period, records } = props;
-  const { t } = useFormatters();
-  const alignDate = useDomainAction(alignHijriDate);
-  const shift = findSightingShift(today, records);
-  const hijriAdjust = records.hijriAdjust + shift;
-  if (shift === 0 || Math.abs(hijriAdjust) > MAX_HIJRI_ADJUST_DAYS) return null;
-  return (
-    <Notice
-      message={t('ramadan.sighting.differs')}
-      action={{
-        label: t('ramadan.sighting.align'),
-        onPress: () => alignDate(hijriAdjust, period.start),
-      }}
-    />
   );
 }

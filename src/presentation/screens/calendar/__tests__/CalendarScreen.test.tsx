@@ -72,3 +72,23 @@ it('mentions an event on Today the day before and on the day', async () => {
   await setNow('2027-05-15T12:00:00Z');
   expect(getButton('Day of Arafah, Today')).toBeOnTheScreen();
 });
+
+it('mentions a night on Today until its Fajr', async () => {
+  const { setNow } = await renderApp({ now: '2027-03-08T02:00:00Z' });
+  expect(getButton('Last ten nights, Until Fajr')).toBeOnTheScreen();
+  await setNow('2027-03-08T06:00:00Z');
+  expect(screen.queryByText('Last ten nights')).toBeNull();
+});
+
+it('says in the list that an event is today', async () => {
+  await renderApp({ path, now: '2027-05-15T12:00:00Z' });
+  expect(getButton('Day of Arafah, Sat 15 May 2027 · Today')).toBeOnTheScreen();
+});
+
+it('shows only the days of the new month after a change of month in the timetable', async () => {
+  await renderApp({ path });
+  await press('Times', 'radio');
+  await press('Next month');
+  expect(getButton(/^29 Mon/)).toHaveTextContent(/8 Mar/);
+  expect(screen.queryByRole('button', { name: /^30 / })).toBeNull();
+});
