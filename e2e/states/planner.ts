@@ -24,10 +24,13 @@ export const states: ScreenState[] = [
     name: 'dragging',
     path,
     async prepare(page, t) {
+      // The handles get their gestures after the last row has rendered.
+      await getControl(page, t('planner.copyDay')).click({ trial: true });
       await getHandle(page, t, 'Lunch with Mum').hover();
       const { x, y } = (await getHandle(page, t, 'Short nap').boundingBox())!;
       await page.mouse.down();
       await page.mouse.move(x, y + 40, { steps: 8 });
+      await page.getByTestId('drop-indicator').waitFor();
     },
   },
   { name: 'menu', path, prepare: (page, t) => getHandle(page, t, 'Short nap').click() },
@@ -60,6 +63,11 @@ export const states: ScreenState[] = [
       await getHandle(page, t, 'Read Quran').click();
       await getControl(page, t('planner.actions.delete')).click();
     },
+  },
+  {
+    name: 'today-tasks',
+    height: 1750,
+    prepare: (page, t) => getControl(page, t('planner.today.showEarlier', { count: 2 })).click(),
   },
   { name: 'recurring', path: 'recurring-tasks' },
   { name: 'recurring-empty', path: 'recurring-tasks', parameters: { sample: 'empty' } },

@@ -37,7 +37,7 @@ export const planner: Translation<typeof source> = {
     addTitle: 'مهمة جديدة',
     editTitle: 'تعديل المهمة',
     title: 'العنوان',
-    titlePlaceholder: 'ماذا تودّ أن تفعل؟',
+    titlePlaceholder: 'مثل: زيارة أمي',
     category: 'الفئة',
     interval: 'الفترة',
     date: 'التاريخ',

@@ -31,7 +31,7 @@ export const planner = {
     addTitle: 'New task',
     editTitle: 'Edit task',
     title: 'Title',
-    titlePlaceholder: 'What would you like to do?',
+    titlePlaceholder: 'e.g. Call Mum',
     category: 'Category',
     interval: 'Between',
     date: 'Date',

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, type ReactElement, type Ref } from 'react';
+import { Pressable, View, type HostInstance } from 'react-native';
 
 import type { PlannedInterval } from '../../../core/planner/buildPlannerDay';
 import { MINUTE_MS } from '../../../core/time/isoDate';
@@ -17,6 +17,7 @@ interface IntervalHeaderProps extends Omit<PlannedInterval, 'tasks' | 'freeMinut
   /** Undefined hides the free time. */
   freeMinutes?: number;
   isCurrent: boolean;
+  ref?: Ref<HostInstance>;
 }
 
 function formatFreeTime({ t, formatDuration }: Formatters, freeMinutes: number): string {
@@ -34,6 +35,7 @@ export const IntervalHeader = memo(function IntervalHeader({
   endMs,
   freeMinutes,
   isCurrent,
+  ref,
 }: IntervalHeaderProps): ReactElement {
   const formatters = useFormatters();
   const { t, formatTime } = formatters;
@@ -44,12 +46,13 @@ export const IntervalHeader = memo(function IntervalHeader({
   const plannedFraction = 1 - ((freeMinutes ?? 0) * MINUTE_MS) / (endMs - startMs);
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={[title, caption, isCurrent && t('planner.now'), t('planner.addTask')]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openNewTask({ plannerDate, interval })}
-      className="min-h-11 flex-row items-center gap-2 ps-0.5 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-2 pe-4 ps-0.5 active:opacity-60"
     >
       <View className="flex-1">
         <Text weight="bold">{title}</Text>
@@ -68,14 +71,8 @@ export const IntervalHeader = memo(function IntervalHeader({
           </View>
         )}
       </View>
-      {isCurrent && (
-        <View>
-          <Badge label={t('planner.now')} />
-        </View>
-      )}
-      <View className="me-4 w-3.5 items-center">
-        <Icon source="plus" size={13} color="primary" />
-      </View>
+      {isCurrent && <Badge label={t('planner.now')} />}
+      <Icon source="plus" size={13} color="primary" />
     </Pressable>
   );
 });

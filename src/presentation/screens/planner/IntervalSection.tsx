@@ -65,9 +65,12 @@ function UnmemoizedIntervalSection({
       timeName={INTERVAL_TIME_NAMES[interval].start}
       isLast={interval === 'ISHA_FAJR'}
     >
-      <View ref={headerRef} collapsable={false}>
-        <IntervalHeader {...headerProps} title={title} isCurrent={phase === 'current'} />
-      </View>
+      <IntervalHeader
+        {...headerProps}
+        ref={headerRef}
+        title={title}
+        isCurrent={phase === 'current'}
+      />
       {renderCards(tasks, plannerDate, visibleTasks)}
       {tasks.length === 0 && (
         <Pressable

@@ -44,6 +44,7 @@ export function RecurringTaskRow({
 
   return (
     <SheetRow
+      isUserText
       {...{ title, subtitle }}
       icon={CATEGORY_STYLES[category].icon}
       renderSheet={(onClose) => (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ComponentProps, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
@@ -22,6 +22,19 @@ import { TaskFormFields } from './TaskFormFields';
 
 /** Keeps the sheet at its final height until the optional fields render. */
 const OPTIONAL_FIELDS_HEIGHT = 640;
+
+/**
+ * The first paint has only the title, so that typing can start at once. The deferral is inside the
+ * sheet, because a portal renders new content synchronously.
+ */
+function OptionalFields(props: ComponentProps<typeof TaskFormFields>): ReactElement {
+  const hasPainted = useDeferredValue(true, false);
+  return hasPainted ? (
+    <TaskFormFields {...props} />
+  ) : (
+    <View style={{ height: OPTIONAL_FIELDS_HEIGHT }} />
+  );
+}
 
 export interface TaskSubmission {
   input: TaskInput;
@@ -55,11 +68,13 @@ export function TaskFormSheet({
   const { t, formatDate } = formatters;
   const { settings } = fieldProps;
   const [defaultValues] = useState(() => createFormValues(initialInput, settings));
-  const [resolver] = useState(() => zodResolver(createTaskFormSchema(settings)));
-  const form = useForm({ resolver, defaultValues });
+  const form = useForm<TaskFormValues>({
+    defaultValues,
+    // Builds the schema at validation, so that opening the form does not wait for it.
+    resolver: (...resolverArguments) =>
+      zodResolver(createTaskFormSchema(settings))(...resolverArguments),
+  });
   const { isDirty } = form.formState;
-  // The first paint has only the title, so that typing can start at once.
-  const hasOptionalFields = useDeferredValue(true, false);
 
   function getNotice(values: TaskFormValues, input: TaskInput): string | undefined {
     const slot = findTaskSlot(input, settings);
@@ -87,11 +102,7 @@ export function TaskFormSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {hasOptionalFields ? (
-        <TaskFormFields form={form} {...fieldProps} />
-      ) : (
-        <View style={{ height: OPTIONAL_FIELDS_HEIGHT }} />
-      )}
+      <OptionalFields form={form} {...fieldProps} />
       {onDelete && (
         <Button
           variant="danger"

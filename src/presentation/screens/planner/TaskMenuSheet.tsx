@@ -17,7 +17,7 @@ export function TaskMenuSheet({ item, onClose }: TaskMenuSheetProps): ReactEleme
   const { runTaskAction } = useTaskActions();
   const subtitle = formatTaskSummary(formatters, item.task, item.weekdays);
   return (
-    <Sheet title={item.task.title} subtitle={subtitle} onClose={onClose}>
+    <Sheet isUserText title={item.task.title} subtitle={subtitle} onClose={onClose}>
       <ListCard>
         {listMenuActions(item).map((action) => (
           <ListRow

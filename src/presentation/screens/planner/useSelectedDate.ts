@@ -10,19 +10,18 @@ import {
 import type { TabParams } from '../../routeParams';
 
 /**
- * Returns the date that the user or the route's `date` parameter chose last. Without a choice, or
- * after a return to `currentDate`, it follows `currentDate`.
+ * Returns the date that the user or the route's `date` parameter chose last. A choice lasts until
+ * `currentDate` changes, so that each day starts at its own plan.
  */
 export function useSelectedDate(currentDate: IsoDate): [IsoDate, (date: IsoDate) => void] {
   const { params } = useRoute<RouteProp<TabParams, 'Planner'>>();
-  const [selection, setSelection] = useState<{ params: typeof params; date?: IsoDate }>();
   const linkedDate = isoDateSchema.safeParse(params?.date).data;
   const routeDate =
     linkedDate && isDateInRange(linkedDate, SUPPORTED_DATE_RANGE) ? linkedDate : undefined;
+  const [selection, setSelection] = useState({ params, currentDate, date: routeDate });
+  const selectDate = (date: IsoDate): void => setSelection({ params, currentDate, date });
   // A tab press clears the parameters, which is not a new choice.
-  const isRouteNewer = !selection || (routeDate !== undefined && selection.params !== params);
-  return [
-    (isRouteNewer ? routeDate : selection.date) ?? currentDate,
-    (date) => setSelection({ params, date: date === currentDate ? undefined : date }),
-  ];
+  if (routeDate && selection.params !== params) selectDate(routeDate);
+  const selectedDate = selection.currentDate === currentDate ? selection.date : undefined;
+  return [selectedDate ?? currentDate, selectDate];
 }

@@ -67,6 +67,13 @@ describe('the day view', () => {
     expect(await screen.findByRole('radio', { name, checked: true })).toBeOnTheScreen();
   });
 
+  test('returns from a chosen date to the current one at the next Fajr', async () => {
+    const { setNow } = await renderPlanner([]);
+    await press('Previous week');
+    await setNow('2027-01-12T07:00:00Z');
+    expect(screen.getByRole('radio', { name: TUESDAY_LABEL, checked: true })).toBeOnTheScreen();
+  });
+
   test('says that an interval is overfilled and that a task runs into a prayer', async () => {
     await renderPlanner([
       createTestTask('Report', { durationMin: 120 }),
@@ -132,6 +139,13 @@ describe('yesterday’s tasks', () => {
     await renderPlanner(tasks);
     await press('Bring to today');
     await expectTitles('Dhuhr – Asr', ['Open']);
+  });
+
+  test('are not offered between midnight and Fajr', async () => {
+    const { setNow } = await renderPlanner(tasks);
+    await screen.findByText('Bring to today');
+    await setNow('2027-01-12T00:30:00Z');
+    expect(screen.queryByText('Bring to today')).toBeNull();
   });
 
   test('are not offered again after a dismissal', async () => {
