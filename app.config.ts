@@ -62,6 +62,7 @@ const baseConfig: ExpoConfig = {
   version,
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/icon.png',
   primaryColor: PRIMARY_COLORS.light,
   locales: {

@@ -32,6 +32,13 @@ function createPlatformProject(platform: 'android' | 'ios'): Config {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The tests run the components as React Compiler emits them for a phone.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/setup.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setupTestingLibrary.ts'],

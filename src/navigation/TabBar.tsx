@@ -15,36 +15,48 @@ const TAB_ICONS: Record<keyof TabParams, string> = {
   More: 'ellipsis',
 };
 
+interface TabButtonProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  onSelect: (name: keyof TabParams) => void;
+}
+
+function TabButton({ name, isSelected, onSelect }: TabButtonProps): ReactElement {
+  const label = useFormatters().t(`common.tabs.${name}`);
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      className="min-h-14 flex-1 items-center justify-center gap-1 pb-1.5 pt-2.5 active:opacity-60"
+    >
+      <Icon source={TAB_ICONS[name]} size={20} color={color} />
+      <Text
+        variant="small"
+        weight={isSelected ? 'bold' : 'semibold'}
+        color={color}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useFormatters();
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primary' : 'textSecondary';
-          return (
-            <Pressable
-              key={route.key}
-              role="tab"
-              aria-label={t(`common.tabs.${name}`)}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              className="min-h-14 flex-1 items-center justify-center gap-1 pb-1.5 pt-2.5 active:opacity-60"
-            >
-              <Icon source={TAB_ICONS[name]} size={20} color={color} />
-              <Text
-                variant="small"
-                weight={isSelected ? 'bold' : 'semibold'}
-                color={color}
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParams}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -32,7 +32,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  accessibilityLabel = label,
+  accessibilityLabel,
   isDisabled = false,
   isBusy = false,
   className = '',
@@ -45,7 +45,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

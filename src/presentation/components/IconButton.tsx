@@ -27,7 +27,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'surface',
-  color = VARIANTS[variant].color,
+  color,
   isOutlined,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
@@ -39,7 +39,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${VARIANTS[variant].className} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      <Icon source={icon} color={color} isOutlined={isOutlined} />
+      <Icon source={icon} color={color ?? VARIANTS[variant].color} isOutlined={isOutlined} />
     </Pressable>
   );
 }

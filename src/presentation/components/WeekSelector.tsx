@@ -23,10 +23,10 @@ interface DayButtonProps {
   date: IsoDate;
   isSelected: boolean;
   isToday: boolean;
-  onPress: () => void;
+  onSelect: (date: IsoDate) => void;
 }
 
-function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps): ReactElement {
+function DayButton({ date, isSelected, isToday, onSelect }: DayButtonProps): ReactElement {
   const { formatDate } = useFormatters();
   const idleColor = isToday ? 'primary' : 'text';
   const idleClassName = isToday ? 'border-primary' : 'border-transparent';
@@ -36,7 +36,7 @@ function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps): Reac
       aria-label={formatDate(date, 'full')}
       aria-checked={isSelected}
       disabled={!isDateInRange(date, SUPPORTED_DATE_RANGE)}
-      onPress={() => onPress()}
+      onPress={() => onSelect(date)}
       className={`min-h-14 flex-1 items-center justify-center rounded-control border py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : idleClassName}`}
     >
       <Text
@@ -103,7 +103,7 @@ export function WeekSelector({ selectedDate, onSelect }: WeekSelectorProps): Rea
             date={date}
             isSelected={date === selectedDate}
             isToday={date === today}
-            onPress={() => onSelect(date)}
+            onSelect={onSelect}
           />
         ))}
       </View>
