@@ -1,19 +1,28 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet, type TextProps } from 'react-native';
 
 interface Fiber {
   return: Fiber | null;
-  memoizedProps?: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+  memoizedProps?: TextProps | null;
 }
 
-/** Returns the scale that a phone would apply to `element`, from the props of its Text. */
-function getElementScale(element: HTMLElement, fontScale: number): number {
+/** Returns the props of the Text or TextInput that rendered `element`, if it scales its font. */
+function findScalingProps(element: HTMLElement): TextProps | undefined {
   const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
   for (let node: Fiber | null = fiber ?? null; node; node = node.return) {
-    const { maxFontSizeMultiplier, allowFontScaling } = node.memoizedProps ?? {};
-    if (allowFontScaling === false) return 1;
-    if (maxFontSizeMultiplier !== undefined) return Math.min(fontScale, maxFontSizeMultiplier);
+    const props = node.memoizedProps;
+    if (props?.allowFontScaling === false) return undefined;
+    if (props?.maxFontSizeMultiplier) return props;
   }
-  return fontScale;
+  return undefined;
+}
+
+function scaleElement(element: HTMLElement, fontScale: number): void {
+  const props = findScalingProps(element);
+  if (!props?.maxFontSizeMultiplier) return;
+  const scale = Math.min(fontScale, props.maxFontSizeMultiplier);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  if (fontSize) element.style.fontSize = `${fontSize * scale}px`;
+  if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
 }
 
 /** Imitates the system's text size setting, which react-native-web ignores. */
@@ -22,15 +31,10 @@ export function simulateFontScale(fontScale: number): void {
   overrideDimensions();
   Dimensions.addEventListener('change', overrideDimensions);
 
-  const scaledFontSizes = new WeakMap<HTMLElement, string>();
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-      const { style } = element;
-      if (scaledFontSizes.get(element) === style.fontSize) continue;
-      const scale = getElementScale(element, fontScale);
-      style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
-      if (style.lineHeight) style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
-      scaledFontSizes.set(element, style.fontSize);
+    // react-native-web gives `dir` to every text and text input.
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+      scaleElement(element, fontScale);
     }
   }).observe(document.body, { subtree: true, childList: true });
 }

@@ -6,6 +6,10 @@ import { useLanguage } from '../hooks/useFormatters';
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
+// The set of one style renders without searching the glyph lists for each icon.
+const SolidGlyph = FontAwesome6.StyledIconSet('solid');
+const OutlinedGlyph = FontAwesome6.StyledIconSet('regular');
+
 export interface SvgIconProps {
   size: number;
   color: string;
@@ -33,11 +37,11 @@ export const Icon = memo(function Icon({
   if (typeof Source !== 'string') return <Source size={size} color={colors[color]} />;
 
   const isMirrored = isRtl && /^(chevron|arrow)-(left|right)$/.test(Source);
+  const Glyph = isOutlined ? OutlinedGlyph : SolidGlyph;
   return (
-    <FontAwesome6
+    <Glyph
       aria-hidden
       name={Source}
-      solid={!isOutlined}
       size={size}
       color={colors[color]}
       style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}

@@ -4,10 +4,9 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 import { isRtlLanguage } from '../../core/i18n/languages';
 import { useLanguage } from '../hooks/useFormatters';
 import type { ColorToken } from '../theme/colors';
+import { COLOR_TEXT_STYLES, LANGUAGE_TEXT_STYLES, TEXT_STYLES } from '../theme/textStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import {
-  FONT_FAMILIES,
-  LINE_HEIGHT_FACTORS,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
@@ -41,7 +40,7 @@ function forceRtlParagraph(children: ReactNode): ReactNode {
 export function Text({
   variant = 'body',
   color = 'text',
-  weight = TEXT_VARIANTS[variant].weight,
+  weight,
   align = 'start',
   isTabular = false,
   isUserText = false,
@@ -49,26 +48,21 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colorScheme } = useTheme();
   const language = useLanguage();
   const isRtl = isRtlLanguage(language);
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { variants, weights } = LANGUAGE_TEXT_STYLES[language];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        {
-          color: colors[color],
-          fontFamily: FONT_FAMILIES[language][weight],
-          fontSize,
-          lineHeight: Math.round(lineHeight * LINE_HEIGHT_FACTORS[language]),
-          textAlign: align,
-        },
-        !isUserText && { writingDirection: isRtl ? 'rtl' : 'ltr' },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        // Letter spacing would break the joins between Arabic letters.
-        variant === 'sectionLabel' && !isRtl && { letterSpacing: 0.7, textTransform: 'uppercase' },
+        COLOR_TEXT_STYLES[colorScheme][color],
+        variants[variant],
+        weights[weight ?? TEXT_VARIANTS[variant].weight],
+        TEXT_STYLES[align],
+        !isUserText && TEXT_STYLES[isRtl ? 'rtl' : 'ltr'],
+        isTabular && TEXT_STYLES.tabular,
         style,
       ]}
     >
