@@ -19,6 +19,12 @@ export const states: ScreenState[] = [
   { name: 'dhu-al-hijjah', path, parameters: { now: DHU_AL_HIJJAH }, height: 1100 },
   { name: 'timetable', path, prepare: selectView('timetable') },
   {
+    name: 'timetable-estimated',
+    path,
+    parameters: { now: '2027-07-02T12:00:00Z', clock: '12' },
+    prepare: selectView('timetable'),
+  },
+  {
     name: 'timetable-no-location',
     path,
     parameters: { sample: 'empty', city: 'none' },

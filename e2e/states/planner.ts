@@ -44,6 +44,12 @@ export const states: ScreenState[] = [
   },
   { name: 'new-task', path, prepare: openNewTask },
   {
+    name: 'edit-task',
+    path,
+    height: 1300,
+    prepare: (page) => getControl(page, /^Lunch with Mum, /).click(),
+  },
+  {
     name: 'form-errors',
     path,
     height: 1500,

@@ -26,6 +26,15 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'sighting-answer',
+    path,
+    parameters: { now: MID_RAMADAN },
+    async prepare(page, t) {
+      await openLog(page, t);
+      await page.getByRole('button', { name: t('ramadan.sighting.START.row') }).click();
+    },
+  },
+  {
     name: 'makeup-errors',
     path,
     parameters: { sample: 'empty', now: MID_RAMADAN },

@@ -63,6 +63,7 @@ export const ramadan: Translation<typeof source> = {
   status: {
     none: 'لم يُسجَّل',
     log: 'سجّل صيامك',
+    day: '{{relativeDay}} · {{day}} رمضان',
     clear: 'مسح هذا اليوم',
     futureNote: 'إن كنت لن تصوم فسجّل ذلك الآن، وسيتخطى منبّه السحور هذا اليوم.',
     eidNote: 'يظهر هذا اليوم عيدًا. سجّله إن كان رمضان ثلاثين يومًا في بلدك.',

@@ -52,6 +52,7 @@ export const ramadan = {
   status: {
     none: 'Not logged',
     log: 'Log your fast',
+    day: '{{relativeDay}} · Day {{day}}',
     clear: 'Clear this day',
     futureNote: 'If you won’t be fasting, say so now and the suhoor alarm will skip this day.',
     eidNote: 'This day is shown as Eid. Log it if Ramadan had 30 days where you are.',

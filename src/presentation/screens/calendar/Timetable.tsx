@@ -18,7 +18,7 @@ const HEADER_HEIGHT = 240;
 const ROW_HEIGHT = 44;
 /** The window width, in units of the text size, that seven columns need. */
 const MIN_SINGLE_LINE_WIDTH = 360;
-const STACKED_DAY_CLASS_NAME = 'w-full flex-row items-baseline gap-2 ps-2';
+const STACKED_DAY_CLASS_NAME = 'w-full flex-row items-baseline gap-2 ps-2 pt-1';
 
 /** With less room the day takes a line of its own, and with large text the times take two. */
 function useRowLayout(): { dayClassName: string; timeClassName: string; rowHeight: number } {

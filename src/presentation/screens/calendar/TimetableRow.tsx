@@ -53,6 +53,7 @@ export const TimetableRow = memo(function TimetableRow({
           weight={isToday ? 'bold' : 'regular'}
           color={isToday ? 'primary' : 'text'}
           align="center"
+          isTabular
           className={timeClassName}
         >
           {`${formatTimeParts(times[timeName]).digits}${times.estimatedTimeNames.includes(timeName) ? '*' : ''}`}

@@ -1,13 +1,20 @@
 import type { Source } from '../../../core/calendar/eventDefinitions';
 import type { CalendarEvent, EventOnDate } from '../../../core/calendar/listEvents';
-import { SUPPORTED_DATE_RANGE, type DateRange, type IsoDate } from '../../../core/time/isoDate';
+import {
+  getDateParts,
+  SUPPORTED_DATE_RANGE,
+  type DateRange,
+  type IsoDate,
+} from '../../../core/time/isoDate';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
 
-/** States the year once, unless the range spans two. */
+/** States the month and the year once each, unless the range spans two. */
 export function formatDateRange({ t, formatDate }: Formatters, { start, end }: DateRange): string {
   const [startYear, endYear] = [start.slice(0, 4), end.slice(0, 4)];
+  const isSameMonth = start.slice(0, 7) === end.slice(0, 7);
+  const startText = isSameMonth ? getDateParts(start).day : formatDate(start, 'short');
   return t('calendar.dateRange', {
-    start: `${formatDate(start, 'short')}${startYear === endYear ? '' : ` ${startYear}`}`,
+    start: `${startText}${startYear === endYear ? '' : ` ${startYear}`}`,
     end: `${formatDate(end, 'short')} ${endYear}`,
   });
 }

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from './joinDetails';
 import { useTaskActions } from './taskActions';
 import { useHasTimeColumn } from './useHasTimeColumn';
 
@@ -42,7 +43,7 @@ export const IntervalHeader = memo(function IntervalHeader({
   const { openNewTask } = useTaskActions();
   const hasTimeColumn = useHasTimeColumn();
   const freeText = freeMinutes === undefined ? undefined : formatFreeTime(formatters, freeMinutes);
-  const caption = [!hasTimeColumn && formatTime(startMs), freeText].filter(Boolean).join(' · ');
+  const caption = joinDetails([!hasTimeColumn && formatTime(startMs), freeText]);
   const plannedFraction = 1 - ((freeMinutes ?? 0) * MINUTE_MS) / (endMs - startMs);
   return (
     <Pressable

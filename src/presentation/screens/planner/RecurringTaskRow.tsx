@@ -11,6 +11,7 @@ import { SheetRow } from '../../components/SheetRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { formatTaskSummary } from './formatTask';
+import { joinDetails } from './joinDetails';
 import { TaskFormSheet } from './TaskFormSheet';
 import { useUndoableAction } from './useUndoableAction';
 
@@ -33,14 +34,12 @@ export function RecurringTaskRow({
   const runAction = useUndoableAction();
   const { title, category, interval, weekdays, startDate, endDate } = recurringTask;
   const occurrence = createOccurrence(recurringTask, startDate > today ? startDate : today);
-  const subtitle = [
+  const subtitle = joinDetails([
     !isTimed(recurringTask) && formatInterval(formatters, { interval }),
     formatTaskSummary(formatters, recurringTask, weekdays),
     startDate > today && t('planner.recurring.from', { date: formatDate(startDate, 'short') }),
     endDate && t('planner.recurring.until', { date: formatDate(endDate, 'short') }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <SheetRow

@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { arePlannedTasksEqual } from './arePlannedTasksEqual';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { formatTaskSummary } from './formatTask';
+import { joinDetails } from './joinDetails';
 import { listMenuActions, useTaskActions, type MenuAction, type TaskItem } from './taskActions';
 
 interface TaskCardProps {
@@ -22,13 +23,11 @@ function UnmemoizedTaskCard({ item, Handle }: TaskCardProps): ReactElement {
   const { runTaskAction } = useTaskActions();
   const { task, weekdays, overrunTimeName, overlappingTitle } = item;
   const summary = formatTaskSummary(formatters, task, weekdays);
-  const conflicts = [
+  const conflicts = joinDetails([
     overrunTimeName &&
       t('planner.task.overrun', { name: formatTimeName(overrunTimeName, item.plannerDate) }),
     overlappingTitle && t('planner.task.overlap', { title: overlappingTitle }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const { icon, color } = CATEGORY_STYLES[task.category];
 
   return (

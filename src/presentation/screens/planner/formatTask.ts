@@ -1,6 +1,7 @@
 import type { TaskDetails, TaskStart } from '../../../core/planner/taskSchema';
 import { WEEKDAYS } from '../../../core/time/isoDate';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
+import { joinDetails } from './joinDetails';
 
 function formatStart(
   { t, formatClockTime, formatDuration, formatTimeName }: Formatters,
@@ -27,13 +28,11 @@ export function formatTaskSummary(
   task: TaskDetails,
   weekdays: number[] | undefined,
 ): string {
-  return [
+  return joinDetails([
     formatStart(formatters, task),
     task.durationMin && formatters.formatDuration(task.durationMin),
     weekdays
       ? formatWeekdays(formatters, weekdays)
       : formatters.t(`planner.categories.${task.category}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

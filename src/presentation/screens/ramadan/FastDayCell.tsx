@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
 import type { FastStatus } from '../../../core/ramadan/ramadanSchemas';
@@ -48,9 +48,13 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
       className={`min-h-11 flex-1 items-center rounded-[14px] active:opacity-60 ${borderClassName} ${tone?.className ?? 'bg-surface'}`}
     >
       <Text variant="rowTitle" weight="bold" color={tone?.color} className="pt-1">
-        {statusStyle ? `${day} ` : day}
-        {statusStyle && <Icon source={statusStyle.icon} size={11} color={tone?.color} />}
+        {day}
       </Text>
+      {statusStyle && (
+        <View className="absolute end-1 top-2.5">
+          <Icon source={statusStyle.icon} size={10} color={tone?.color} />
+        </View>
+      )}
       <Text variant="small" weight="regular" color="textSecondary" align="center">
         {dateText}
       </Text>

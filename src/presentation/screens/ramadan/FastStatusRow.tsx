@@ -33,7 +33,10 @@ export function FastStatusRow({ date, today, period, records }: FastStatusRowPro
         key={date}
         {...(status ? STATUS_STYLES[status] : { icon: 'pen', tone: 'neutral' })}
         title={status ? t(`ramadan.statuses.${status}`) : t('ramadan.status.log')}
-        subtitle={`${formatRelativeDay(formatters, date, today)} · ${t('ramadan.day', { day: getRamadanDay(period, date) })}`}
+        subtitle={t('ramadan.status.day', {
+          relativeDay: formatRelativeDay(formatters, date, today),
+          day: getRamadanDay(period, date),
+        })}
         renderSheet={(onClose) => <FastStatusSheet {...{ date, records, onClose }} />}
       />
     </>

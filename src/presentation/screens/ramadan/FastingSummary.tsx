@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClockValue';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatRelativeDay } from '../calendar/formatCalendarText';
 import { FastCountdown } from './FastCountdown';
 import { FastStatusRow } from './FastStatusRow';
@@ -30,6 +31,7 @@ export function FastingSummary(props: FastingSummaryProps): ReactElement {
   const { settings, records, onOpenRamadan } = props;
   const formatters = useFormatters();
   const { t, formatDate } = formatters;
+  const isCompact = useIsCompactLayout();
   const today = useToday();
   const day = findFastingDay(useCurrentEvent(settings), records);
   const { date, period, sightingEvening, hasCountdown, statusDate } = day;
@@ -37,7 +39,7 @@ export function FastingSummary(props: FastingSummaryProps): ReactElement {
     <View className="overflow-hidden rounded-card border border-border bg-surface">
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <IconTile icon="moon" tone="accent" />
+          {!isCompact && <IconTile icon="moon" tone="accent" />}
           <View className="flex-1">
             <Text role="heading" variant="rowTitle">
               {formatFastingTitle(formatters, day, today, records)}

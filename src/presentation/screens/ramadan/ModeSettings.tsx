@@ -14,6 +14,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSettings } from '../../hooks/useSettings';
 import { useReminderNotices } from '../reminders/useReminderNotices';
 
@@ -28,6 +29,7 @@ function PermissionNotices(): ReactElement[] {
 export function ModeSettings(): ReactElement {
   const { t } = useFormatters();
   const { ramadanMode, suhoorAlarmMinutes } = useSettings();
+  const isCompact = useIsCompactLayout();
   const setMode = useDomainAction(setRamadanMode);
   const saveSettings = useDomainAction(updateSettings);
   const isAlarmOn = ramadanMode && suhoorAlarmMinutes !== null;
@@ -52,7 +54,7 @@ export function ModeSettings(): ReactElement {
         )}
         {isAlarmOn && (
           <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2">
-            <Text variant="rowTitle" className="shrink">
+            <Text variant="rowTitle" className={isCompact ? 'shrink' : 'flex-1'}>
               {t('ramadan.alarm.minutes')}
             </Text>
             <Stepper

@@ -92,3 +92,8 @@ it('shows only the days of the new month after a change of month in the timetabl
   expect(getButton(/^29 Mon/)).toHaveTextContent(/8 Mar/);
   expect(screen.queryByRole('button', { name: /^30 / })).toBeNull();
 });
+
+it('states the month once in a range that is inside it', async () => {
+  await renderApp({ path });
+  expect(getButton(/^White days, 21 – 23 Jan 2027/)).toBeOnTheScreen();
+});
