@@ -3,6 +3,8 @@ import type { ParseKeys } from 'i18next';
 import { getControl } from '../support/fixtures';
 import type { ScreenState } from '../support/screenStates';
 
+const OFFSETS = { fajr: -10, sunrise: 0, dhuhr: 5, asr: 0, maghrib: 15, isha: 0 };
+
 function createSheetState(name: string, titleKey: ParseKeys): ScreenState {
   return {
     name,
@@ -27,7 +29,10 @@ export const states: ScreenState[] = [
   },
   createSheetState('asr', 'settings.asr.title'),
   createSheetState('high-latitude', 'settings.highLatitude.title'),
-  createSheetState('offsets', 'settings.offsets.title'),
+  {
+    ...createSheetState('offsets', 'settings.offsets.title'),
+    parameters: { settings: JSON.stringify({ offsets: OFFSETS }) },
+  },
   {
     name: 'offsets-confirmation',
     path: 'settings',

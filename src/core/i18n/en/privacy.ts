@@ -2,7 +2,7 @@ export const privacy = {
   title: 'Privacy',
   subtitle: 'What Bayn stores and why',
   headline: 'Your data stays with you',
-  summary: 'Bayn has no account, server, adverts or tracking, and never connects to the internet.',
+  summary: 'Bayn has no account, server, ads or tracking, and never connects to the internet.',
   androidProof: 'You can check: Bayn doesn’t have Android’s internet permission.',
   iosProof: 'You can check: Bayn shows no network activity in iOS’s App Privacy Report.',
   sections: {

@@ -32,7 +32,7 @@ interface TimezoneSheetProps {
 }
 
 export function TimezoneSheet({
-  currentTimezone = 'UTC',
+  currentTimezone,
   onSelect,
   onClose,
 }: TimezoneSheetProps): ReactElement {
@@ -42,7 +42,9 @@ export function TimezoneSheet({
   const { timezone: deviceTimezone } = useLocalePreferences();
   const timezones =
     query.trim() === ''
-      ? [...new Set([currentTimezone, deviceTimezone, 'UTC'])].filter(isKnownTimezone)
+      ? [...new Set([currentTimezone ?? deviceTimezone, deviceTimezone, 'UTC'])].filter(
+          isKnownTimezone,
+        )
       : searchTimezones(query);
 
   return (

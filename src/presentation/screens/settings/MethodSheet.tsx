@@ -15,13 +15,12 @@ import {
 } from '../../../core/settings/settingsSchema';
 import { updateSettings } from '../../../domain/settings/updateSettings';
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { OptionCard } from '../../components/OptionCard';
 import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
+import { StepperRow } from './StepperRow';
 import { TimesPreview } from './TimesPreview';
 
 const CUSTOM_ANGLE_FIELDS = [
@@ -49,20 +48,15 @@ function CustomAngles(): ReactElement {
   return (
     <ListCard>
       {CUSTOM_ANGLE_FIELDS.map(({ field, labelKey }) => (
-        <ListRow
+        <StepperRow
           key={field}
-          title={t(labelKey)}
-          trailing={
-            <Stepper
-              label={t(labelKey)}
-              value={settings[field]}
-              valueText={`${settings[field]}°`}
-              min={MIN_CUSTOM_ANGLE}
-              max={MAX_CUSTOM_ANGLE}
-              step={0.5}
-              onChange={(angle) => saveSettings({ [field]: angle })}
-            />
-          }
+          label={t(labelKey)}
+          value={settings[field]}
+          valueText={`${settings[field]}°`}
+          min={MIN_CUSTOM_ANGLE}
+          max={MAX_CUSTOM_ANGLE}
+          step={0.5}
+          onChange={(angle) => saveSettings({ [field]: angle })}
         />
       ))}
     </ListCard>

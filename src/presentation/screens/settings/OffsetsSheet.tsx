@@ -11,13 +11,12 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FormSheet } from '../../components/FormSheet';
-import { ListRow } from '../../components/ListRow';
 import { Footnote } from '../../components/Section';
-import { Stepper } from '../../components/Stepper';
 import { useToday } from '../../hooks/useClockValue';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
+import { StepperRow } from './StepperRow';
 
 export function OffsetsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t, formatTime, formatTimeName } = useFormatters();
@@ -50,20 +49,15 @@ export function OffsetsSheet({ onClose }: { onClose: () => void }): ReactElement
         <Footnote>{t('settings.offsets.message')}</Footnote>
         <ListCard>
           {TIME_NAMES.map((timeName) => (
-            <ListRow
+            <StepperRow
               key={timeName}
-              title={formatTimeName(timeName)}
               subtitle={times ? formatTime(times[timeName]) : undefined}
-              trailing={
-                <Stepper
-                  label={formatTimeName(timeName)}
-                  value={offsets[timeName]}
-                  valueText={`${formatSignedNumber(offsets[timeName])} ${t('common.time.minuteUnit')}`}
-                  min={-MAX_OFFSET_MINUTES}
-                  max={MAX_OFFSET_MINUTES}
-                  onChange={(minutes) => setOffsets({ ...offsets, [timeName]: minutes })}
-                />
-              }
+              label={formatTimeName(timeName)}
+              value={offsets[timeName]}
+              valueText={`${formatSignedNumber(offsets[timeName])} ${t('common.time.minuteUnit')}`}
+              min={-MAX_OFFSET_MINUTES}
+              max={MAX_OFFSET_MINUTES}
+              onChange={(minutes) => setOffsets({ ...offsets, [timeName]: minutes })}
             />
           ))}
         </ListCard>

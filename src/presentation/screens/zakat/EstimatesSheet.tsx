@@ -56,7 +56,7 @@ export function EstimatesSheet({ onReuse, onClose }: EstimatesSheetProps): React
               <ListRow
                 key={estimate.id}
                 title={getTitle(estimate)}
-                subtitle={`${formatDate(date, 'long')} · ${formatHijriDate(date)}`}
+                subtitle={`${formatDate(date, 'long')} · ${formatHijriDate(date).replaceAll(' ', '\u00A0')}`}
                 onPress={() => setSelectedId(estimate.id)}
               />
             ))}
