@@ -46,6 +46,19 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'crash',
+    async prepare(page, t) {
+      await getControl(page, t('planner.addTask')).waitFor();
+      await page.evaluate(() => {
+        // React logs the error that the boundary catches.
+        console.error = () => {};
+        previewServices.deviceLocale.setPreferences({ firstWeekday: Number.NaN });
+      });
+      await getControl(page, t('common.tabs.Habits'), 'tab').click();
+      await page.getByText(t('common.errors.crashTitle')).waitFor();
+    },
+  },
+  {
     name: 'newer-version',
     async prepare(page, t) {
       await page.evaluate(() => localStorage.setItem('bayn/metadata', '{"schemaVersion":99}'));
