@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -15,6 +16,7 @@ export function SearchField(props: TextFieldProps): ReactElement {
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       trailing={
         value !== '' && (
           <IconButton
