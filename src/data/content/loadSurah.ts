@@ -28,7 +28,12 @@ function readSurahTexts(textModule: TextModule, surah: number): string[] {
   return texts;
 }
 
-function readTranslation(surah: number, translationId: string): string[] {
+export function loadArabicTexts(surah: number): string[] {
+  return readSurahTexts(require('./generated/quran/arabic'), surah);
+}
+
+/** Empty if `translationId` is `none`. */
+export function loadTranslationTexts(surah: number, translationId: string): string[] {
   if (translationId === 'none') return [];
   const loadModule = TRANSLATION_LOADERS[translationId];
   if (!loadModule) throw new Error(`translationId "${translationId}" is unknown`);
@@ -37,8 +42,8 @@ function readTranslation(surah: number, translationId: string): string[] {
 
 /** Returns the ayahs of `surah`. The basmala is an ayah only in surah 1. */
 export function loadSurah(surah: number, translationId: string): { ayahs: AyahText[] } {
-  const arabicTexts = readSurahTexts(require('./generated/quran/arabic'), surah);
-  const translations = readTranslation(surah, translationId);
+  const arabicTexts = loadArabicTexts(surah);
+  const translations = loadTranslationTexts(surah, translationId);
   return {
     ayahs: arabicTexts.map((arabic, index) => ({ arabic, translation: translations[index] ?? '' })),
   };

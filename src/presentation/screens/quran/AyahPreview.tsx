@@ -1,10 +1,10 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { AyahReference } from '../../../core/quran/ayahReference';
 import { createExcerpt } from '../../../core/quran/createExcerpt';
 import { hasArabicScript } from '../../../core/quran/splitSearchWords';
-import { loadSurah } from '../../../data/content/loadSurah';
+import { loadArabicTexts, loadTranslationTexts } from '../../../data/content/loadSurah';
 import { formatPosition } from '../../../domain/quran/formatSurahName';
 import { ArabicText } from '../../components/ArabicText';
 import { Badge } from '../../components/Badge';
@@ -30,9 +30,9 @@ export const AyahPreview = memo(function AyahPreview({
   const { language } = useFormatters();
   const { translationId } = useSettings();
   const openReader = useOpenReader();
-  const { ayahs } = useMemo(() => loadSurah(surah, translationId), [surah, translationId]);
-  const { arabic = '', translation = '' } = ayahs[ayah - 1] ?? {};
   const isExcerpt = query === undefined;
+  const arabic = isExcerpt || hasArabicScript(query) ? loadArabicTexts(surah)[ayah - 1] : undefined;
+  const translation = loadTranslationTexts(surah, translationId)[ayah - 1];
   return (
     <Pressable
       role="button"
@@ -40,12 +40,12 @@ export const AyahPreview = memo(function AyahPreview({
       className="gap-2 p-4 active:bg-surface-muted"
     >
       <Badge label={formatPosition({ surah, ayah }, language)} />
-      {(isExcerpt || hasArabicScript(query)) && (
+      {arabic !== undefined && (
         <ArabicText fontSize={TEXT_VARIANTS.headline.fontSize}>
           {isExcerpt ? createExcerpt(arabic, EXCERPT_WORD_COUNTS.arabic) : arabic}
         </ArabicText>
       )}
-      {translation !== '' && (
+      {translation !== undefined && (
         <TranslationText
           text={
             isExcerpt ? createExcerpt(translation, EXCERPT_WORD_COUNTS.translation) : translation

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -20,7 +20,7 @@ export function QuranScreen(): ReactElement {
   const { t } = useFormatters();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const trimmedQuery = query.trim();
   return (
     <Screen
       isScrollable={false}
@@ -45,10 +45,10 @@ export function QuranScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      {INCOMPLETE_QUERY_PATTERN.test(deferredQuery) ? (
+      {INCOMPLETE_QUERY_PATTERN.test(trimmedQuery) ? (
         <BrowseList />
       ) : (
-        <SearchResultList query={deferredQuery} />
+        <SearchResultList query={trimmedQuery} />
       )}
     </Screen>
   );
