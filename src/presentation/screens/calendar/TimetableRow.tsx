@@ -53,7 +53,8 @@ export const TimetableRow = memo(function TimetableRow({
           weight={isToday ? 'bold' : 'regular'}
           color={isToday ? 'primary' : 'text'}
           align="center"
-          isTabular
+          // Tabular figures and an asterisk together do not fit a narrow column.
+          isTabular={!times.estimatedTimeNames.includes(timeName)}
           className={timeClassName}
         >
           {`${formatTimeParts(times[timeName]).digits}${times.estimatedTimeNames.includes(timeName) ? '*' : ''}`}

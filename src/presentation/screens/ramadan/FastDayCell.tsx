@@ -51,7 +51,7 @@ export const FastDayCell = memo(function FastDayCell(props: FastDayCellProps): R
         {day}
       </Text>
       {statusStyle && (
-        <View className="absolute end-1 top-2.5">
+        <View className="absolute end-0.5 top-2.5">
           <Icon source={statusStyle.icon} size={10} color={tone?.color} />
         </View>
       )}
