@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 
 import { isRtlLanguage } from '../core/i18n/languages';
 import { recurringTaskCollection, taskCollection } from '../data/collections/planner';
@@ -31,9 +32,12 @@ function useStorageFailureSnackbar(issue: 'READ_FAILED' | 'WRITE_FAILED'): void 
   const showSnackbar = useShowSnackbar();
   const message = useFormatters().t(`common.storageIssues.${issue}`);
   const hasIssue = useHasStorageIssue(issue);
+  const navigation = use(NavigationContainerRefContext);
   useEffect(() => {
-    if (hasIssue) showSnackbar({ message });
-  }, [hasIssue, message, showSnackbar]);
+    // A write can fail while Today is scrolled past its notice, but Today reads when it opens.
+    const isNoticeVisible = issue === 'READ_FAILED' && navigation?.getCurrentRoute()?.name === 'Today';
+    if (hasIssue && !isNoticeVisible) showSnackbar({ message });
+  }, [hasIssue, issue, message, navigation, showSnackbar]);
 }
 
 function useLayoutDirectionSync(): void {

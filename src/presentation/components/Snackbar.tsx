@@ -24,7 +24,11 @@ export function useShowSnackbar(): (content: SnackbarContent) => void {
   return use(SnackbarContext);
 }
 
-function Snackbar({ message, onUndo }: SnackbarContent): ReactElement {
+interface SnackbarProps extends SnackbarContent {
+  onDismiss: () => void;
+}
+
+function Snackbar({ message, onUndo, onDismiss }: SnackbarProps): ReactElement {
   const { t } = useFormatters();
   const insets = useSafeAreaInsets();
   return (
@@ -33,9 +37,10 @@ function Snackbar({ message, onUndo }: SnackbarContent): ReactElement {
       style={[styles.content, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View className="mx-4 min-h-12 flex-row items-center rounded-control bg-inverse-surface">
-        <Text color="onInverseSurface" className="flex-1 px-4 py-3">
-          {message}
-        </Text>
+        {/* With large text the message can cover a control, so a tap removes it. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="flex-1 px-4 py-3">
+          <Text color="onInverseSurface">{message}</Text>
+        </Pressable>
         {onUndo && (
           <Pressable
             role="button"
@@ -72,7 +77,7 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
       {children}
       {/* Always mounted, so that it knows of a keyboard that opened before the message. */}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.placement]}>
-        {content && <Snackbar message={content.message} onUndo={content.onUndo && undoAction} />}
+        {content && <Snackbar message={content.message} onUndo={content.onUndo && undoAction} onDismiss={() => setContent(null)} />}
       </KeyboardAvoidingView>
     </SnackbarContext>
   );

@@ -7,11 +7,13 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 
 interface PromptCardProps {
   prompt: string;
   /** Names the card's action. */
   label: string;
+  /** False in the editor, where the card does not scroll and must leave room for the text. */
   isLabelVisible?: boolean;
   icon: string;
   onPress: () => void;
@@ -37,7 +39,7 @@ export function PromptCard({
             {label}
           </Text>
         )}
-        <Text isUserText variant="rowTitle" numberOfLines={isLabelVisible ? undefined : 3}>
+        <Text isUserText variant="rowTitle" numberOfLines={isLabelVisible ? undefined : 3} maxFontSizeMultiplier={isLabelVisible ? MAX_FONT_SCALE : MAX_HEADER_FONT_SCALE}>
           {prompt}
         </Text>
       </View>

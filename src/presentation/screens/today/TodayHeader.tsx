@@ -5,6 +5,7 @@ import { getDateParts } from '../../../core/time/isoDate';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsCompactLayout';
 import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { QiblaShortcut } from '../qibla/QiblaShortcut';
 import { DayTimesSheet } from './DayTimesSheet';
@@ -12,6 +13,7 @@ import { DayTimesSheet } from './DayTimesSheet';
 export function TodayHeader(): ReactElement {
   const { t, formatDate, formatHijriDate } = useFormatters();
   const today = useToday();
+  const dateSeparator = useIsNarrowLayout() ? '\n' : ' · ';
   const [isDayTimesOpen, setIsDayTimesOpen] = useState(false);
   const month = formatDate(today, 'monthShort');
   const { day } = getDateParts(today);
@@ -36,7 +38,7 @@ export function TodayHeader(): ReactElement {
           {formatDate(today, 'weekday')}
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {`${formatDate(today, 'long')} · ${unbrokenHijriDate}`}
+          {`${formatDate(today, 'long')}${dateSeparator}${unbrokenHijriDate}`}
         </Text>
       </View>
       <QiblaShortcut />
