@@ -8,6 +8,7 @@ export const adhkar: Translation<typeof source> = {
   links: { MORNING: 'أذكار الصباح', EVENING: 'أذكار المساء' },
   progress: 'قرأت {{finishedCount}} من {{totalCount}}',
   hint: 'المس أي موضع من البطاقة للعدّ.',
+  showEarlier: 'عرض ما سبق ({{total}})',
   repeat_zero: '{{count}} مرة',
   repeat_one: 'مرة واحدة',
   repeat_two: 'مرتان',

@@ -62,7 +62,7 @@ export const habits: Translation<typeof source> = {
   count: { field: 'العدد', hint: 'الهدف {{target}}، ولا بأس بالزيادة.' },
   week: {
     current: 'هذا الأسبوع',
-    range: '{{start}} – {{end}} {{year}}',
+    range: '{{days}} {{year}}',
     reflect: 'تأمّل',
     proportion: '{{name}}، {{completedDayCount}}/{{activeDayCount}} من الأيام',
     unavailable: 'هذا الأسبوع غير متاح الآن.',

@@ -5,6 +5,7 @@ export const adhkar = {
   links: { MORNING: 'Morning adhkar', EVENING: 'Evening adhkar' },
   progress: '{{finishedCount}} of {{totalCount}} said',
   hint: 'Tap anywhere on a card to count.',
+  showEarlier: 'Show earlier ({{total}})',
   repeat_one: 'Once',
   repeat_other: '{{count}} times',
   remaining: '{{remainingCount}} more',

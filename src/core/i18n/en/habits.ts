@@ -59,7 +59,7 @@ export const habits = {
   count: { field: 'Count', hint: 'The target is {{target}}. More is fine too.' },
   week: {
     current: 'This week',
-    range: '{{start}} – {{end}} {{year}}',
+    range: '{{days}} {{year}}',
     reflect: 'Reflect',
     proportion: '{{name}}, {{completedDayCount}}/{{activeDayCount}} days',
     unavailable: 'This week is unavailable right now.',

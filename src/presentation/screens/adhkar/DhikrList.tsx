@@ -34,7 +34,9 @@ export function DhikrList({ listKey, adhkar, counts }: DhikrListProps): ReactEle
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Dhikr>>(null);
   const firstUnfinishedIndex = findNextUnfinishedIndex(adhkar, counts);
-  const [initialIndex] = useState(firstUnfinishedIndex);
+  // The earlier cards are omitted, because FlashList misplaces `initialScrollIndex` among tall ones.
+  const [startIndex, setStartIndex] = useState(Math.max(0, firstUnfinishedIndex));
+  const shownAdhkar = adhkar.slice(startIndex);
 
   // Read through a ref, so that a tap renders only the card whose count changed.
   const countsRef = useRef(counts);
@@ -52,32 +54,41 @@ export function DhikrList({ listKey, adhkar, counts }: DhikrListProps): ReactEle
       const index = findNextUnfinishedIndex(adhkar, countsRef.current, previousIndex);
       const animated = !isMotionReduced;
       if (index === -1) listRef.current?.scrollToEnd({ animated });
-      else void listRef.current?.scrollToIndex({ index, animated });
+      else void listRef.current?.scrollToIndex({ index: index - startIndex, animated });
     },
-    [adhkar, isMotionReduced],
+    [adhkar, isMotionReduced, startIndex],
   );
 
   return (
     <FlashList
+      key={startIndex}
       ref={listRef}
-      data={adhkar}
+      data={shownAdhkar}
       drawDistance={DRAW_DISTANCE}
       extraData={counts}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <DhikrCard
           dhikr={item}
-          index={index}
+          index={startIndex + index}
           count={Math.min(counts[item.id] ?? 0, item.repeat)}
           onChangeCount={handleChangeCount}
           onFinish={scrollToNext}
         />
       )}
       ListHeaderComponent={
-        <View className="px-4 pb-2">
-          <Footnote>{t('adhkar.hint')}</Footnote>
-        </View>
+        startIndex > 0 ? (
+          <Button
+            variant="text"
+            icon="chevron-up"
+            label={t('adhkar.showEarlier', { total: startIndex })}
+            onPress={() => setStartIndex(0)}
+          />
+        ) : (
+          <View className="px-4 pb-2">
+            <Footnote>{t('adhkar.hint')}</Footnote>
+          </View>
+        )
       }
       ListFooterComponent={
         <View className="gap-3 px-4 pb-6">

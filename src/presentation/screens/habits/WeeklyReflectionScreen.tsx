@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import {
   addDays,
+  getDateParts,
   getWeekRange,
   isDateInRange,
   isoDateSchema,
@@ -22,7 +23,7 @@ import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalePreferences } from '../../hooks/useLocalePreferences';
 import { CorruptDataNotice } from './CorruptDataNotice';
-import { formatWeek } from './formatWeek';
+import { formatWeekRange } from './formatWeek';
 import type { HabitsRouteParams } from './routeParams';
 import { WeekSections } from './WeekSections';
 
@@ -50,8 +51,12 @@ export function WeeklyReflectionScreen(): ReactElement {
       <ScreenHeader title={t('habits.reflection.title')} />
       <View className="px-4 pb-1">
         <PeriodNavigator
-          title={formatWeek(formatters, week)}
-          subtitle={isDateInRange(today, week) ? t('habits.week.current') : undefined}
+          title={formatWeekRange(formatters, week)}
+          subtitle={
+            isDateInRange(today, week)
+              ? t('habits.week.current')
+              : String(getDateParts(week.end).year)
+          }
           previousLabel={t('common.previousWeek')}
           nextLabel={t('common.nextWeek')}
           onPrevious={createWeekHandler(addDays(week.start, -1))}

@@ -1,10 +1,14 @@
 import { getDateParts, type DateRange } from '../../../core/time/isoDate';
 import type { Formatters } from '../../../domain/i18n/createFormatters';
 
-export function formatWeek({ t, formatDate }: Formatters, { start, end }: DateRange): string {
-  return t('habits.week.range', {
-    start: formatDate(start, 'short'),
-    end: formatDate(end, 'short'),
-    year: getDateParts(end).year,
+/** Omits the year. */
+export function formatWeekRange({ formatDate }: Formatters, { start, end }: DateRange): string {
+  return `${formatDate(start, 'short')} – ${formatDate(end, 'short')}`;
+}
+
+export function formatWeek(formatters: Formatters, week: DateRange): string {
+  return formatters.t('habits.week.range', {
+    days: formatWeekRange(formatters, week),
+    year: getDateParts(week.end).year,
   });
 }

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../../components/Text';
@@ -17,11 +17,13 @@ const MAX_BEAD_RADIUS = 8.5;
 const BEAD_FILL_RATIO = 0.72;
 const CURRENT_BEAD_SCALE = 1.35;
 const MAX_NUMERAL_COUNT = 999;
+const MIN_TABLET_WIDTH = 600;
 
 /** Shrinks to the height that its parent leaves. */
 export function BeadRing({ count, target }: { count: number; target: number }): ReactElement {
   const { t, formatInteger } = useFormatters();
   const { colors } = useTheme();
+  const isTablet = useWindowDimensions().width >= MIN_TABLET_WIDTH;
   const beadCount = Math.min(target, MAX_BEAD_COUNT);
   const { ring, beadRadius, beadPaths } = useMemo(() => {
     const ring = { centerX: CENTER, centerY: CENTER, ringRadius: RING_RADIUS, beadCount };
@@ -37,7 +39,9 @@ export function BeadRing({ count, target }: { count: number; target: number }): 
   const currentIndex = count > target ? (count - 1) % beadCount : filledCount - 1;
 
   return (
-    <View className="h-80 w-full shrink items-center justify-center">
+    <View
+      className={`w-full shrink items-center justify-center ${isTablet ? 'h-[480px]' : 'h-80'}`}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${2 * CENTER} ${2 * CENTER}`}>
           <Circle

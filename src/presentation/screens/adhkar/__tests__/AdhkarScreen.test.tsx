@@ -44,6 +44,16 @@ test('a finished dhikr is saved, and counts in its own list only', async () => {
   expect(screen.getByText('Mon 11 Jan · 0 of 24 said')).toBeOnTheScreen();
 });
 
+test('a reopened list omits its finished beginning until Show earlier', async () => {
+  const { restartApp } = await renderApp({ path });
+  await countDhikr('openingPraise');
+  await restartApp({ path });
+  await screen.findByTestId('dhikr-ayatAlKursi');
+  expect(screen.queryByTestId('dhikr-openingPraise')).toBeNull();
+  await press('Show earlier (1)');
+  expect(await findInCard('openingPraise', '1 of 1')).toBeOnTheScreen();
+});
+
 test('takes back one count', async () => {
   await renderApp({ path });
   await countDhikr('ikhlas');

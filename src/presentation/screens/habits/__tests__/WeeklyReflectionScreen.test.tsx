@@ -70,7 +70,7 @@ describe('reflection text', () => {
     const { services } = await renderApp({ path: 'reflection' });
     await writeReflection(REFLECTION);
     await act(() => services.deviceLocale.setPreferences({ firstWeekday: 6 }));
-    expect(await screen.findByText('9 Jan – 15 Jan 2027')).toBeOnTheScreen();
+    expect(await screen.findByText('9 Jan – 15 Jan')).toBeOnTheScreen();
     expect(screen.getByText(REFLECTION)).toBeOnTheScreen();
   });
 
@@ -81,7 +81,7 @@ describe('reflection text', () => {
     await setNow('2027-02-01T00:01:00Z');
     await press('Save');
     expect(await screen.findByText(REFLECTION)).toBeOnTheScreen();
-    expect(screen.getByText('25 Jan – 31 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('25 Jan – 31 Jan')).toBeOnTheScreen();
   });
 
   it('is restored by Undo after it was cleared', async () => {
@@ -97,7 +97,7 @@ it.each(['invalid', '2030-01-01', '1999-01-01'])(
   'shows this week for the link date %s',
   async (date) => {
     await renderApp({ path: `reflection?date=${date}` });
-    expect(await screen.findByText('11 Jan – 17 Jan 2027')).toBeOnTheScreen();
+    expect(await screen.findByText('11 Jan – 17 Jan')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
   },
 );
