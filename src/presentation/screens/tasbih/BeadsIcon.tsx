@@ -11,7 +11,7 @@ const BEADS = Array.from({ length: RING.beadCount }, (_, index) =>
   createBeadPath(RING, index, BEAD_RADIUS),
 ).join('');
 /** Upright, a ring above a tassel resembles the female sign. */
-const TILT_TRANSFORM = 'rotate(-40 12 12)';
+const TILT_TRANSFORM = 'rotate(35 12 12)';
 /** Matches the visual weight of a Font Awesome glyph of the same `size`. */
 const OPTICAL_SCALE = 1.45;
 
