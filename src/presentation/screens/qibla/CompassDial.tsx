@@ -6,6 +6,7 @@ import { calculateTurnDegrees } from '../../../core/qibla/angles';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { TextVariant } from '../../theme/typography';
 import { CompassFace } from './CompassFace';
 
 const CARDINAL_DEGREES = [
@@ -15,12 +16,19 @@ const CARDINAL_DEGREES = [
   ['west', 270],
 ] as const;
 const MIN_SIZE = 220;
-const MAX_SIZE = 400;
+const MAX_SIZE = 520;
 /** Fractions of the dial's size. */
 const MARKER_ORBIT = 0.358;
 const MARKER_SIZE = 0.135;
 /** A cardinal label closer than this to the Qibla would lie partly under the Kaaba marker. */
 const MARKER_CLEARANCE_DEGREES = 18;
+
+/** The Arabic labels are whole words, and must fit between the ticks and the inner circle. */
+function getLabelVariant(size: number, isArabic: boolean): TextVariant {
+  if (size >= 440) return isArabic ? 'screenTitle' : 'headline';
+  if (!isArabic) return 'body';
+  return size >= 300 ? 'caption' : 'small';
+}
 
 interface DialProps {
   headingDegrees: SharedValue<number>;
@@ -84,7 +92,7 @@ export function CompassDial({
           visibleCardinals.map(([name, degrees]) => (
             <DialMarker key={name} {...markerProps} bearingDegrees={degrees}>
               <Text
-                variant={language === 'ar' ? 'caption' : 'body'}
+                variant={getLabelVariant(size, language === 'ar')}
                 weight="bold"
                 color={name === 'north' ? 'danger' : 'textSecondary'}
                 maxFontSizeMultiplier={1.2}

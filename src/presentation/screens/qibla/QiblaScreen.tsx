@@ -13,11 +13,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSettings } from '../../hooks/useSettings';
 import { QiblaCompass } from './QiblaCompass';
 
 function QiblaDirection({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const { t, formatInteger } = useFormatters();
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
   const { bearingDegrees, distanceKm, isAtKaaba, isNearKaaba } = calculateQibla(coordinates);
   if (isAtKaaba) {
     return (
@@ -46,7 +48,7 @@ function QiblaDirection({ coordinates }: { coordinates: Coordinates }): ReactEle
           {`${roundBearing(bearingDegrees)}°`}
         </Text>
         <Text color="textSecondary" align="center">
-          {t('qibla.summary', { distance })}
+          {[t('qibla.fromNorth'), t('qibla.distance', { distance })].join(separator)}
         </Text>
       </View>
       <QiblaCompass coordinates={coordinates} bearingDegrees={bearingDegrees} />

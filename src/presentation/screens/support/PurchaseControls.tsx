@@ -43,7 +43,7 @@ export function PurchaseControls(): ReactElement {
   return (
     <>
       {result && result !== 'PURCHASED' && result !== 'RESTORED' ? (
-        <Notice message={t(`support.results.${result}`)} />
+        <Notice tone="accent" message={t(`support.results.${result}`)} />
       ) : (
         <Text variant="caption" color="textSecondary" align="center">
           {t('support.priceNote')}

@@ -9,7 +9,7 @@ const TASK_ROW_COUNT = 4;
 
 function TimeStrip({ times, palette }: WidgetViewModel): ReactElement {
   return (
-    <View className="-mx-1.5 flex-row">
+    <View className="-mx-2 flex-row">
       {times.map(({ name, digits, isNext }) => (
         <View
           key={name}
@@ -58,13 +58,7 @@ function TaskList({ tasks, palette }: WidgetViewModel): ReactElement {
   );
 }
 
-export function WidgetPreview({
-  viewModel,
-  isSmall,
-}: {
-  viewModel: WidgetViewModel;
-  isSmall: boolean;
-}): ReactElement {
+export function WidgetPreview({ viewModel }: { viewModel: WidgetViewModel }): ReactElement {
   const { palette, heading, caption, headline, headlinePeriod, times, tasks, message } = viewModel;
   return (
     <WidgetSurface
@@ -72,7 +66,7 @@ export function WidgetPreview({
       role="img"
       aria-label={viewModel.accessibilityLabel}
       palette={palette}
-      className={`min-h-36 max-w-[400px] p-3.5 ${isSmall ? 'w-44' : 'w-full'}`}
+      className="min-h-36 grow p-3.5"
     >
       <View className="flex-row items-center justify-between gap-2">
         <WidgetText weight="bold" color={palette.accent}>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { LocatedSettings } from '../../../core/settings/settingsSchema';
@@ -27,13 +27,13 @@ function PreviewList({
 }: PreviewProps & { viewModels: WidgetViewModels }): ReactElement {
   const { t } = useFormatters();
   return (
-    <View className="gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {PREVIEW_ORDER.map((name) => (
-        <View key={name} className="gap-1">
-          <WidgetPreview
-            viewModel={{ ...viewModels[name], palette }}
-            isSmall={name === 'NextPrayer'}
-          />
+        <View
+          key={name}
+          className={`gap-1 ${name === 'NextPrayer' ? 'w-44' : 'shrink grow basis-80'}`}
+        >
+          <WidgetPreview viewModel={{ ...viewModels[name], palette }} />
           <Footnote>{t(`widgets.names.${name}`)}</Footnote>
         </View>
       ))}
@@ -49,10 +49,8 @@ export function LocatedPreviews({
   const nowMs = useCurrentMinuteMs();
   const { date } = useCurrentEvent(settings);
   const plannerDay = usePlannerDays({ start: date, end: date }, settings)?.[0];
-  const viewModels = useMemo(
-    () => plannerDay && buildWidgetViewModels({ settings, formatters }, nowMs, plannerDay),
-    [formatters, nowMs, plannerDay, settings],
-  );
+  const viewModels =
+    plannerDay && buildWidgetViewModels({ settings, formatters }, nowMs, plannerDay);
   return viewModels ? <PreviewList viewModels={viewModels} palette={palette} /> : <LoadingState />;
 }
 

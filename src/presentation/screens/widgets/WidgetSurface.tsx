@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { WidgetPalette } from '../../../core/widgets/widgetThemes';
 import { Text, type TextProps } from '../../components/Text';
 
-/** A theme's gradient, with a widget's rounded corners. */
+/** A theme's gradient, with a widget's rounded corners. The border separates it from a like background. */
 export function WidgetSurface({
   palette,
   className,
@@ -15,7 +15,7 @@ export function WidgetSurface({
   return (
     <View
       {...props}
-      className={`overflow-hidden rounded-card ${className}`}
+      className={`overflow-hidden rounded-card border border-border ${className}`}
       style={{ backgroundColor: palette.gradientStart }}
     >
       <LinearGradient

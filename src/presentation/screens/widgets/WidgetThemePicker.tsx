@@ -31,7 +31,7 @@ function ThemeOption({ theme, isSelected, onSelect }: ThemeOptionProps): ReactEl
       onPress={() => onSelect(theme)}
       className={`p-1 active:opacity-70 ${widthClassName}`}
     >
-      <WidgetSurface palette={palette} className="grow border border-border p-2.5 pt-9">
+      <WidgetSurface palette={palette} className="grow p-2.5 pt-9">
         {isSelected && (
           <View className="absolute end-2.5 top-2.5 rounded-full bg-surface p-0.5">
             <CheckCircle isChecked size={20} />
