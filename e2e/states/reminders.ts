@@ -39,6 +39,14 @@ export const states: ScreenState[] = [
     prepare: chooseRecording,
   },
   {
+    name: 'recording-removal',
+    path: 'reminders',
+    async prepare(page, t) {
+      await chooseRecording(page, t);
+      await getControl(page, t('reminders.sound.remove')).click();
+    },
+  },
+  {
     name: 'recording-refused',
     path: 'reminders',
     parameters: { file: 'large' },

@@ -21,6 +21,10 @@ export function isAlarmLate({ triggerTimestampMs }: ReminderOccurrence, nowMs: n
   return nowMs - triggerTimestampMs > MAX_ALARM_DELAY_MS;
 }
 
+export function getMinutesBefore(occurrence: ReminderOccurrence): number {
+  return Math.round((occurrence.prayerTimestampMs - occurrence.triggerTimestampMs) / MINUTE_MS);
+}
+
 /** Returns 0 or less if no time is left: a suhoor alarm must ring again before Fajr. */
 export function getSnoozeDurationMs(alarm: ReminderOccurrence, nowMs: number): number {
   if (alarm.reminderType !== 'SUHOOR') return SNOOZE_MS;

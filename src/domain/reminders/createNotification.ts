@@ -1,12 +1,11 @@
 import { TIME_NAME_BY_PRAYER } from '../../core/prayer/prayerNames';
 import type { AdhanAudio } from '../../core/reminders/adhanAudioSchema';
-import { selectAlarmSound } from '../../core/reminders/alarmRules';
+import { getMinutesBefore, selectAlarmSound } from '../../core/reminders/alarmRules';
 import type {
   ReminderNotification,
   ReminderOccurrence,
 } from '../../core/reminders/reminderNotificationSchema';
 import type { Settings } from '../../core/settings/settingsSchema';
-import { MINUTE_MS } from '../../core/time/isoDate';
 import { adhanAudioDocument } from '../../data/collections/reminders';
 import { settingsDocument } from '../../data/collections/settings';
 import { createFormatters, type Formatters } from '../i18n/createFormatters';
@@ -35,7 +34,7 @@ function createText(
   { settings, formatters }: NotificationContext,
 ): { title: string; body: string } {
   const { t, formatTime, formatTimeName } = formatters;
-  const { reminderType, origin, prayer, date, prayerTimestampMs, triggerTimestampMs } = occurrence;
+  const { reminderType, origin, prayer, date, prayerTimestampMs } = occurrence;
   if (origin === 'TEST' || reminderType === 'REFRESH') {
     const key = origin === 'TEST' ? 'test' : 'refresh';
     return {
@@ -48,7 +47,7 @@ function createText(
     return { title: t('reminders.suhoor'), body: t('reminders.suhoorEnds', { time }) };
   }
   const name = formatTimeName(TIME_NAME_BY_PRAYER[prayer], date);
-  const minutesBefore = Math.round((prayerTimestampMs - triggerTimestampMs) / MINUTE_MS);
+  const minutesBefore = getMinutesBefore(occurrence);
   return {
     title:
       minutesBefore > 0

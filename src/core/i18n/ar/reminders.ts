@@ -25,6 +25,7 @@ export const reminders: Translation<typeof source> = {
   prayer: {
     minutesBefore: { GENTLE: 'الدقائق قبل الوقت', ADHAN: 'إشعار هادئ قبله' },
     minutes: '{{minutes}} د',
+    noNotice: 'بدون',
     preview: {
       GENTLE: 'موعد إشعار اليوم {{noticeTime}}.',
       ADHAN: 'موعد أذان اليوم {{time}}، ولا يُرفع قبل وقته أبدًا.',
@@ -37,7 +38,7 @@ export const reminders: Translation<typeof source> = {
   platformNote: {
     android:
       'يملأ الأذان شاشة القفل ويُشغَّل مرة واحدة بمستوى صوت الوسائط. وإذا كان هاتفك على الصامت أو الاهتزاز أو «عدم الإزعاج» ظهر بلا صوت.',
-    ios: 'على آيفون يصل الأذان إشعارًا مع النغمة. ويُشغَّل تسجيلك عند فتح الإشعار، أو إذا كان «بين» مفتوحًا. ولا يصدر أي صوت وهاتفك على الصامت.',
+    ios: 'يصل الأذان إشعارًا مع النغمة. ويُشغَّل تسجيلك عند فتح الإشعار، أو إذا كان «بين» مفتوحًا. ولا يصدر أي صوت وهاتفك على الصامت.',
   },
   sound: {
     standardRecording: 'الصوت',
@@ -52,6 +53,8 @@ export const reminders: Translation<typeof source> = {
     choose: 'اختيار تسجيل',
     replace: 'اختيار تسجيل آخر',
     remove: 'إزالة التسجيل',
+    removeTitle: 'هل تريد إزالة هذا التسجيل؟',
+    removeMessage: 'ستُحذف نسخة «بين» منه، ويبقى ملفك الأصلي كما هو.',
     hint: 'يأتي «بين» بنغمة. لسماع الأذان اختر من ملفاتك تسجيلًا لا يتجاوز {{megabytes}} ميغابايت، وسيحتفظ «بين» بنسخة منه.',
     errors: {
       TOO_LARGE: 'حجم هذا الملف أكبر من {{megabytes}} ميغابايت. اختر تسجيلًا أصغر.',
@@ -77,11 +80,11 @@ export const reminders: Translation<typeof source> = {
     unavailable: 'تعذّرت قراءة التذكيرات من هاتفك.',
     types: {
       GENTLE: 'لطيف',
-      ADVANCE: 'إشعار هادئ',
       ADHAN: 'أذان',
       SUHOOR: 'منبّه',
       SNOOZE: 'مؤجَّل',
     },
+    minutesBefore: 'قبل الوقت بـ{{minutes}}\u00A0د',
     test: 'تجربة',
     testGentle: 'إرسال تذكير تجريبي',
     testAlarm: 'تجربة المنبّه',

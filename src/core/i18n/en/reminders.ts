@@ -22,10 +22,11 @@ export const reminders = {
   prayer: {
     minutesBefore: { GENTLE: 'Minutes before', ADHAN: 'Quiet notice before' },
     minutes: '{{minutes}} min',
+    noNotice: 'None',
     preview: {
-      GENTLE: 'Today’s notification comes at {{noticeTime}}.',
+      GENTLE: 'Today’s notification time is {{noticeTime}}.',
       ADHAN: 'Today’s Adhan is at {{time}}. It never sounds early.',
-      ADVANCE: 'Today’s notice comes at {{noticeTime}}, and the Adhan at {{time}}.',
+      ADVANCE: 'Today’s times: notice at {{noticeTime}}, Adhan at {{time}}.',
     },
     applyToAll: 'Use for all five prayers',
   },
@@ -37,7 +38,7 @@ export const reminders = {
   platformNote: {
     android:
       'The Adhan fills the lock screen and plays once, at your media volume. While your phone is on silent, vibrate or Do Not Disturb, it appears without sound.',
-    ios: 'On iPhone, the Adhan arrives as a notification with the chime. Your recording plays when you open the notification, or if Bayn is already open. Nothing sounds while your phone is on silent.',
+    ios: 'The Adhan arrives as a notification with the chime. Your recording plays when you open the notification, or if Bayn is already open. Nothing sounds while your phone is on silent.',
   },
   sound: {
     standardRecording: 'Sound',
@@ -52,6 +53,8 @@ export const reminders = {
     choose: 'Choose a recording',
     replace: 'Choose another recording',
     remove: 'Remove recording',
+    removeTitle: 'Remove this recording?',
+    removeMessage: 'Bayn’s copy will be deleted. Your original file isn’t touched.',
     hint: 'Bayn comes with a chime. To hear the Adhan, choose a recording from your files, up to {{megabytes}} MB. Bayn keeps its own copy.',
     errors: {
       TOO_LARGE: 'That file is larger than {{megabytes}} MB. Choose a smaller recording.',
@@ -77,11 +80,11 @@ export const reminders = {
     unavailable: 'Your phone didn’t report its reminders.',
     types: {
       GENTLE: 'Gentle',
-      ADVANCE: 'Quiet notice',
       ADHAN: 'Adhan',
       SUHOOR: 'Alarm',
       SNOOZE: 'Snoozed',
     },
+    minutesBefore: '{{minutes}}\u00A0min before',
     test: 'Test',
     testGentle: 'Send a test reminder',
     testAlarm: 'Test the alarm',

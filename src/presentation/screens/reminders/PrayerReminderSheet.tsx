@@ -56,6 +56,10 @@ export function PrayerReminderSheet({ prayer, onClose }: PrayerReminderSheetProp
   const preference = useDocument(reminderPreferencesDocument)[prayer];
   const savePreferences = useDomainAction(updateReminderPreferences);
   const { mode, minutesBefore } = preference;
+  const minutesText =
+    mode === 'ADHAN' && minutesBefore === 0
+      ? t('reminders.prayer.noNotice')
+      : t('reminders.prayer.minutes', { minutes: minutesBefore });
 
   function changePreference(changes: Partial<ReminderPreference>): void {
     void savePreferences({ [prayer]: { ...preference, ...changes } });
@@ -92,7 +96,7 @@ export function PrayerReminderSheet({ prayer, onClose }: PrayerReminderSheetProp
             <Stepper
               label={t(`reminders.prayer.minutesBefore.${mode}`)}
               value={minutesBefore}
-              valueText={t('reminders.prayer.minutes', { minutes: minutesBefore })}
+              valueText={minutesText}
               min={0}
               max={MAX_MINUTES_BEFORE}
               step={MINUTE_STEP}

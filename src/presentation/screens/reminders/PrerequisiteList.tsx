@@ -7,6 +7,21 @@ import { ListRow } from '../../components/ListRow';
 import { useDomainAction } from '../../hooks/useDomainAction';
 import { useFormatters } from '../../hooks/useFormatters';
 
+const APPEARANCES = {
+  met: { icon: 'check', tone: 'primary' },
+  unmet: { icon: 'triangle-exclamation', tone: 'accent' },
+  advice: { icon: 'circle-info', tone: 'neutral' },
+} as const;
+
+/** Battery optimisation is on by default and usually harmless, so it is not a warning. */
+function getAppearanceKey(
+  name: Prerequisite,
+  status: PrerequisiteStatus,
+): keyof typeof APPEARANCES {
+  if (status[name]) return 'met';
+  return name === 'BATTERY' ? 'advice' : 'unmet';
+}
+
 interface PrerequisiteListProps {
   prerequisites: readonly Prerequisite[];
   status: PrerequisiteStatus;
@@ -21,8 +36,7 @@ export function PrerequisiteList({ prerequisites, status }: PrerequisiteListProp
       {prerequisites.map((name) => (
         <ListRow
           key={name}
-          icon={status[name] ? 'check' : 'triangle-exclamation'}
-          tone={status[name] ? 'primary' : 'accent'}
+          {...APPEARANCES[getAppearanceKey(name, status)]}
           title={t(`reminders.prerequisites.${name}.title`)}
           subtitle={t(`reminders.prerequisites.${name}.${status[name] ? 'met' : 'unmet'}`)}
           onPress={() => openSetting(name)}

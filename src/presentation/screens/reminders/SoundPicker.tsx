@@ -11,6 +11,7 @@ import { adhanAudioDocument } from '../../../data/collections/reminders';
 import { importRecording, setRecording } from '../../../domain/reminders/recordings';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -31,6 +32,7 @@ export function SoundPicker({ slot }: { slot: RecordingSlot }): ReactElement {
   const saveRecording = useDomainAction(setRecording);
   const [error, setError] = useState<SoundError>();
   const [isImporting, setIsImporting] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const preview = useSoundPreview(setError);
   const recording = findRecording(audio, slot);
   const hasOwnRecording = audio[slot] !== null;
@@ -58,6 +60,7 @@ export function SoundPicker({ slot }: { slot: RecordingSlot }): ReactElement {
 
   function removeRecording(): void {
     resetPreview();
+    setIsConfirmingRemoval(false);
     void saveRecording(slot, null);
   }
 
@@ -96,9 +99,23 @@ export function SoundPicker({ slot }: { slot: RecordingSlot }): ReactElement {
         onPress={chooseRecording}
       />
       {hasOwnRecording ? (
-        <Button variant="text" label={t('reminders.sound.remove')} onPress={removeRecording} />
+        <Button
+          variant="text"
+          label={t('reminders.sound.remove')}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
       ) : (
         <Footnote>{t('reminders.sound.hint', { megabytes })}</Footnote>
+      )}
+      {isConfirmingRemoval && (
+        <ConfirmDialog
+          isDestructive
+          title={t('reminders.sound.removeTitle')}
+          message={t('reminders.sound.removeMessage')}
+          confirmLabel={t('reminders.sound.remove')}
+          onConfirm={removeRecording}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
       )}
     </View>
   );

@@ -1,7 +1,8 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { TIME_NAME_BY_PRAYER } from '../../../core/prayer/prayerNames';
-import { isAlarm } from '../../../core/reminders/alarmRules';
+import { getMinutesBefore, isAlarm } from '../../../core/reminders/alarmRules';
 import type { ReminderType } from '../../../core/reminders/buildReminderSchedule';
 import type { ReminderNotification } from '../../../core/reminders/reminderNotificationSchema';
 import { hasLocation } from '../../../core/settings/settingsSchema';
@@ -39,14 +40,24 @@ async function readUpcomingReminders(scheduler: Scheduler): Promise<UpcomingRemi
     .sort((first, second) => first.triggerTimestampMs - second.triggerTimestampMs);
 }
 
+/** Names an early reminder's offset, so that its time is not taken for the prayer's. */
+function describeReminder(t: TFunction, reminder: UpcomingReminder): string {
+  if (reminder.origin === 'SNOOZE') return t('reminders.status.types.SNOOZE');
+  const minutes = getMinutesBefore(reminder);
+  const { reminderType } = reminder;
+  return reminderType === 'ADVANCE' || (reminderType === 'GENTLE' && minutes > 0)
+    ? t('reminders.status.minutesBefore', { minutes })
+    : t(`reminders.status.types.${reminderType}`);
+}
+
 function ReminderRow({ reminder }: { reminder: UpcomingReminder }): ReactElement {
   const { t, formatTime, formatDate, formatTimeName } = useFormatters();
-  const { prayer, date, reminderType, origin, triggerTimestampMs } = reminder;
+  const { prayer, date, reminderType, triggerTimestampMs } = reminder;
   const timeName = TIME_NAME_BY_PRAYER[prayer];
   const triggerDate = getZonedDate(triggerTimestampMs, useSettings().timezone);
   const dateText =
     triggerDate === useToday() ? t('common.today') : formatDate(triggerDate, 'medium');
-  const typeText = t(`reminders.status.types.${origin === 'SNOOZE' ? origin : reminderType}`);
+  const typeText = describeReminder(t, reminder);
   const timeText = formatTime(triggerTimestampMs);
   const isCompact = useIsCompactLayout();
   return (

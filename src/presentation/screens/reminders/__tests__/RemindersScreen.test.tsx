@@ -52,6 +52,17 @@ it('previews an imported recording until the sheet closes', async () => {
   expect(services.audioPlayer.isPlaying()).toBe(false);
 });
 
+it('deletes a recording only after confirmation', async () => {
+  const { fileService } = (await renderApp({ path: 'reminders' })).services;
+  await press('Sound, Chime');
+  await press('Choose a recording');
+  await press('Remove recording');
+  await screen.findByText('Remove this recording?');
+  expect(fileService.storedPaths.size).toBe(1);
+  await press('Remove recording');
+  await waitFor(() => expect(fileService.storedPaths.size).toBe(0));
+});
+
 it.each([
   ['large', /larger than 20 MB/],
   ['unplayable', /can’t be played/],
@@ -67,6 +78,18 @@ it('lists the pending reminders on the status screen', async () => {
   await renderApp({ path: 'reminders/status' });
   expect(await screen.findByText('13:57')).toBeOnTheScreen();
   expect(screen.getByText(/^Scheduled through 18 January 2027/)).toBeOnTheScreen();
+});
+
+it('names the offset of a pending reminder that precedes its prayer', async () => {
+  await renderApp({
+    path: 'reminders/status',
+    seed: (writer) =>
+      writer.setDocument(reminderPreferencesDocument, {
+        ASR: { mode: 'GENTLE', minutesBefore: 10 },
+      }),
+  });
+  expect(await screen.findByText('Today · 10 min before')).toBeOnTheScreen();
+  expect(screen.getByText('13:47')).toBeOnTheScreen();
 });
 
 it("moves a pending reminder's time into its subtitle at 200% text", async () => {
