@@ -5,6 +5,7 @@ import { createTestTask } from '../../../../../test/plannerFixtures';
 import { press, renderApp } from '../../../../../test/renderApp';
 import { WIDGET_PALETTES } from '../../../../core/widgets/widgetThemes';
 import { taskCollection } from '../../../../data/collections/planner';
+import { settingsDocument } from '../../../../data/collections/settings';
 import { saveRecord } from '../../../../data/storage/records';
 import { completeOnboarding } from '../../../../domain/settings/completeOnboarding';
 import { updateSettings } from '../../../../domain/settings/updateSettings';
@@ -32,9 +33,12 @@ describe('settings', () => {
     expect(await screen.findByRole('radio', { name: 'Garden' })).toBeChecked();
   });
 
-  it('previews the chosen theme', async () => {
-    await renderApp({ path: 'widgets' });
+  it('keeps the chosen theme in the preview once it is saved', async () => {
+    const { repository } = (await renderApp({ path: 'widgets' })).services;
     await press('Night', 'radio');
+    await waitFor(async () =>
+      expect((await repository.load(settingsDocument)).widgetTheme).toBe('night'),
+    );
     expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
     expect(screen.getByRole('img', { name: /^Dhuhr – Asr/ })).toHaveStyle({
       backgroundColor: WIDGET_PALETTES.night.gradientStart,
