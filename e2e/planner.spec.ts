@@ -70,7 +70,7 @@ test('acceptance check 5: a task that starts after Asr moves to Asr–Maghrib', 
 
 test('adds one task on Today after a double tap on Save, and keeps it', async ({ page }) => {
   await openApp(page);
-  await getControl(page, 'Add your first task').click();
+  await getControl(page, 'Add the first task').click();
   await getControl(page, 'Title', 'textbox').fill('<b>قراءة</b> 📖');
   await getControl(page, 'Save').dblclick();
   await restartApp(page);

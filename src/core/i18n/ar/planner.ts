@@ -16,7 +16,7 @@ export const planner: Translation<typeof source> = {
   today: {
     title: 'يومك',
     empty: 'ماذا تودّ أن تفعل بين الصلوات؟',
-    addFirst: 'أضف مهمتك الأولى',
+    addFirst: 'أضف أول مهمة',
     showEarlier_zero: 'عرض ما سبق',
     showEarlier_one: 'عرض ما سبق · مهمة واحدة',
     showEarlier_two: 'عرض ما سبق · مهمتان',

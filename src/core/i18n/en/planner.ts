@@ -14,7 +14,7 @@ export const planner = {
   today: {
     title: 'Your day',
     empty: 'What would you like to do between the prayers?',
-    addFirst: 'Add your first task',
+    addFirst: 'Add the first task',
     showEarlier_one: 'Show earlier · {{count}} task',
     showEarlier_other: 'Show earlier · {{count}} tasks',
     hideEarlier: 'Hide earlier',

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getEventSlot } from '../../../core/planner/intervals';
+import { calculatePrayerTimes } from '../../../core/prayer/calculatePrayerTimes';
 import { hasLocation, type LocatedSettings } from '../../../core/settings/settingsSchema';
 import type { IsoDate } from '../../../core/time/isoDate';
 import { DateTimeDialog } from '../../components/DateTimeDialog';
@@ -11,6 +12,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { NoLocationState } from '../../components/NoLocationState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { TimezoneNote } from '../../components/TimezoneNote';
 import { WeekSelector } from '../../components/WeekSelector';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -70,6 +72,10 @@ function Planner({ settings }: PlannerProps): ReactElement {
     >
       <View className="-mt-2 px-4 pb-2">
         <WeekSelector selectedDate={date} onSelect={selectDate} />
+        <TimezoneNote
+          timezone={settings.timezone}
+          instantMs={calculatePrayerTimes(date, settings).dhuhr}
+        />
         {isCurrentDay && <CarryOverNotice date={date} />}
       </View>
       <LoadedDay date={date} settings={settings} />

@@ -197,3 +197,8 @@ describe('recurring tasks', () => {
     expect(await screen.findByText(/^Plan something once/)).toBeOnTheScreen();
   });
 });
+
+test('names the location’s time zone when the device is in another', async () => {
+  await renderApp({ path: 'planner', parameters: { timezone: 'America/New_York' } });
+  expect(await screen.findByText('Times are in London time (UTC+0).')).toBeOnTheScreen();
+});

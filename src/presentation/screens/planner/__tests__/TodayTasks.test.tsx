@@ -6,7 +6,7 @@ import { enterText, press, renderApp } from '../../../../../test/renderApp';
 
 test('adds the first task to the current interval and keeps it after a restart', async () => {
   const { restartApp } = await renderApp();
-  await press('Add your first task');
+  await press('Add the first task');
   await enterText('Title', 'Call Yusuf');
   await press('Save');
   await expectTitles('Dhuhr – Asr', ['Call Yusuf']);
@@ -32,7 +32,7 @@ test('restores a deleted task with undo', async () => {
   await renderApp({ seed: seedTasks([createTestTask('Report')]) });
   await press('Report, Work');
   await press('Delete task');
-  await screen.findByText('Add your first task');
+  await screen.findByText('Add the first task');
   await press('Undo');
   await expectTitles('Dhuhr – Asr', ['Report']);
 });
