@@ -35,7 +35,8 @@ function useStorageFailureSnackbar(issue: 'READ_FAILED' | 'WRITE_FAILED'): void 
   const navigation = use(NavigationContainerRefContext);
   useEffect(() => {
     // A write can fail while Today is scrolled past its notice, but Today reads when it opens.
-    const isNoticeVisible = issue === 'READ_FAILED' && navigation?.getCurrentRoute()?.name === 'Today';
+    const isNoticeVisible =
+      issue === 'READ_FAILED' && navigation?.getCurrentRoute()?.name === 'Today';
     if (hasIssue && !isNoticeVisible) showSnackbar({ message });
   }, [hasIssue, issue, message, navigation, showSnackbar]);
 }

@@ -57,7 +57,7 @@ export function Button({
         variant={isText ? 'body' : 'rowTitle'}
         weight={isText ? 'semibold' : 'bold'}
         color={color}
-        align="center"
+        align={isText ? 'start' : 'center'}
         className="shrink"
       >
         {label}

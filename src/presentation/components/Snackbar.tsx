@@ -38,7 +38,12 @@ function Snackbar({ message, onUndo, onDismiss }: SnackbarProps): ReactElement {
     >
       <View className="mx-4 min-h-12 flex-row items-center rounded-control bg-inverse-surface">
         {/* With large text the message can cover a control, so a tap removes it. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="flex-1 px-4 py-3">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          className="flex-1 px-4 py-3"
+        >
           <Text color="onInverseSurface">{message}</Text>
         </Pressable>
         {onUndo && (
@@ -77,7 +82,13 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
       {children}
       {/* Always mounted, so that it knows of a keyboard that opened before the message. */}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.placement]}>
-        {content && <Snackbar message={content.message} onUndo={content.onUndo && undoAction} onDismiss={() => setContent(null)} />}
+        {content && (
+          <Snackbar
+            message={content.message}
+            onUndo={content.onUndo && undoAction}
+            onDismiss={() => setContent(null)}
+          />
+        )}
       </KeyboardAvoidingView>
     </SnackbarContext>
   );

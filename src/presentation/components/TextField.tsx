@@ -47,7 +47,7 @@ export function TextField({
   return (
     <Field label={label} hint={hint} error={error} isLabelHidden={isLabelHidden}>
       <View
-        className={`flex-row items-center gap-2.5 rounded-control border bg-surface pe-1 ps-4 ${error ? 'border-danger' : idleBorderClassName}`}
+        className={`flex-row items-center gap-2.5 rounded-control border bg-surface ps-4 ${trailing ? 'pe-1' : 'pe-4'} ${error ? 'border-danger' : idleBorderClassName}`}
       >
         {icon && <Icon source={icon} size={15} color="textSecondary" />}
         <TextInput
@@ -70,7 +70,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 py-3 pe-3 ps-0 ${inputProps.multiline ? 'min-h-28' : 'min-h-[50px]'}`}
+          className={`min-w-0 flex-1 px-0 py-3 ${inputProps.multiline ? 'min-h-28' : 'min-h-[50px]'}`}
           style={{
             color: colors.text,
             fontFamily: FONT_FAMILIES[language].regular,

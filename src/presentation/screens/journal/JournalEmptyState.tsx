@@ -17,7 +17,13 @@ export function JournalEmptyState({ tab, query, endDate }: JournalQuery): ReactE
   const { t } = useFormatters();
   const navigation = useNavigation();
   if (query !== '') {
-    return <EmptyState icon="magnifying-glass" tone="neutral" message={t('journal.noResults', { query })} />;
+    return (
+      <EmptyState
+        icon="magnifying-glass"
+        tone="neutral"
+        message={t('journal.noResults', { query })}
+      />
+    );
   }
   if (endDate) return <EmptyState icon="calendar-day" message={t('journal.nothingEarlier')} />;
 

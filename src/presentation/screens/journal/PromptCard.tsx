@@ -39,7 +39,12 @@ export function PromptCard({
             {label}
           </Text>
         )}
-        <Text isUserText variant="rowTitle" numberOfLines={isLabelVisible ? undefined : 3} maxFontSizeMultiplier={isLabelVisible ? MAX_FONT_SCALE : MAX_HEADER_FONT_SCALE}>
+        <Text
+          isUserText
+          variant="rowTitle"
+          numberOfLines={isLabelVisible ? undefined : 3}
+          maxFontSizeMultiplier={isLabelVisible ? MAX_FONT_SCALE : MAX_HEADER_FONT_SCALE}
+        >
           {prompt}
         </Text>
       </View>
