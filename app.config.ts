@@ -7,9 +7,11 @@ import { version } from './package.json';
 import { withAccentColor } from './plugins/withAccentColor';
 import { withAlarmComponents } from './plugins/withAlarmComponents';
 import { withDebugPermissions } from './plugins/withDebugPermissions';
+import { withKotlinSources } from './plugins/withKotlinSources';
 import { withNotificationSound } from './plugins/withNotificationSound';
 import { withoutBackup } from './plugins/withoutBackup';
 import { withStorageLimit } from './plugins/withStorageLimit';
+import { withWidgetImageProvider } from './plugins/withWidgetImageProvider';
 import { withWidgets } from './plugins/withWidgets';
 
 const APPLICATION_ID = 'app.bayn.planner';
@@ -154,5 +156,7 @@ export default function createConfig(): ExpoConfig {
   config = withAlarmComponents(config);
   config = withNotificationSound(config, './assets/chime.wav');
   config = withWidgets(config, { applicationId: APPLICATION_ID });
+  config = withWidgetImageProvider(config);
+  config = withKotlinSources(config);
   return withoutBackup(config);
 }

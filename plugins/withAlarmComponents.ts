@@ -3,11 +3,8 @@ import {
   withAndroidManifest,
   withAndroidStyles,
   withAppBuildGradle,
-  withDangerousMod,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 
 const { Manifest, Permissions, Styles } = AndroidConfig;
 
@@ -80,22 +77,10 @@ export const withAlarmComponents: ConfigPlugin = (config) => {
     });
     return modConfig;
   });
-  config = withAppBuildGradle(config, (modConfig) => {
+  return withAppBuildGradle(config, (modConfig) => {
     if (!modConfig.modResults.contents.includes(GUAVA_DEPENDENCY)) {
       modConfig.modResults.contents += `\ndependencies {\n    ${GUAVA_DEPENDENCY}\n}\n`;
     }
     return modConfig;
   });
-  return withDangerousMod(config, [
-    'android',
-    async (modConfig) => {
-      const { projectRoot, platformProjectRoot } = modConfig.modRequest;
-      await cp(
-        join(projectRoot, 'plugins/android'),
-        join(platformProjectRoot, 'app/src/main/java', ...KOTLIN_PACKAGE.split('.')),
-        { recursive: true },
-      );
-      return modConfig;
-    },
-  ]);
 };

@@ -79,6 +79,18 @@ describe('Android', () => {
     );
   });
 
+  it('replaces the widget image provider that any app can read', () => {
+    expect(AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest).provider).toMatchObject([
+      {
+        $: {
+          'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider',
+          'tools:node': 'remove',
+        },
+      },
+      { $: { 'android:name': 'app.bayn.widget.WidgetImageProvider' } },
+    ]);
+  });
+
   it('disables backup and references the data extraction rules', () => {
     expect(AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest).$).toMatchObject({
       'android:allowBackup': 'false',

@@ -13,7 +13,7 @@ import { CHANNEL_IDS } from './notificationChannels';
 import { parsePayload } from './notificationPayloads';
 import { refreshInBackground } from './refreshInBackground';
 
-/** Started by plugins/android/RescheduleWorker.kt. */
+/** Started by plugins/android/alarm/RescheduleWorker.kt. */
 const RESCHEDULE_TASK_NAME = 'RescheduleReminders';
 /** Long enough for the previous alarm's service to stop. */
 const SERVICE_RETRY_DELAY_MS = 3000;

@@ -30,9 +30,5 @@ export const widgets = {
     android: 'Touch and hold an empty spot on your home screen, tap Widgets, then choose Bayn.',
     ios: 'Touch and hold your Home Screen, tap Edit or +, then add a widget from Bayn. Open Bayn at least once a week to keep it up to date.',
   },
-  privacyNote: {
-    android:
-      'Anyone who can see your home screen can read the tasks in the widget, and so can other apps on your phone.',
-    ios: 'Anyone who can see your Home Screen can read the tasks in the widget.',
-  },
+  privacyNote: 'Anyone who can see your home screen can read the tasks in the widget.',
 };

@@ -51,7 +51,7 @@ export function WidgetsScreen(): ReactElement {
           <Card>
             <Text>{t(`widgets.instructions.${platform}`)}</Text>
           </Card>
-          <Footnote>{t(`widgets.privacyNote.${platform}`)}</Footnote>
+          <Footnote>{t('widgets.privacyNote')}</Footnote>
         </Section>
       </Deferred>
     </Screen>
