@@ -18,11 +18,20 @@ export function getDisplayOffsetMinutes(
     : deviceLocale.getUtcOffsetMinutes(instantMs);
 }
 
+export function getDisplayDate(
+  deviceLocale: DeviceLocale,
+  settings: DisplaySettings,
+  instantMs: number,
+): IsoDate {
+  return getUtcDate(
+    instantMs + getDisplayOffsetMinutes(deviceLocale, settings, instantMs) * MINUTE_MS,
+  );
+}
+
 /** Returns the current calendar date at the location, or on the device if none is set. */
 export function getToday(
   { clock, deviceLocale }: { clock: Clock; deviceLocale: DeviceLocale },
   settings: DisplaySettings,
 ): IsoDate {
-  const nowMs = clock.getNowMs();
-  return getUtcDate(nowMs + getDisplayOffsetMinutes(deviceLocale, settings, nowMs) * MINUTE_MS);
+  return getDisplayDate(deviceLocale, settings, clock.getNowMs());
 }

@@ -78,6 +78,13 @@ describe('updateHabitEntry', () => {
     expect((await services.repository.load(habitCollection))[0]?.startDate).toBe('2027-01-04');
   });
 
+  it('restores startDate when the only earlier entry is removed', async () => {
+    const services = createServices();
+    await updateHabitEntry(services, walk, '2026-12-02', () => 1);
+    await updateHabitEntry(services, { ...walk, startDate: '2026-12-02' }, '2026-12-02', () => 0);
+    expect((await services.repository.load(habitCollection))[1]?.startDate).toBe('2027-01-04');
+  });
+
   it('moves startDate back to an earlier entry', async () => {
     const services = createServices();
     await updateHabitEntry(services, water, '2027-01-02', () => 1);
