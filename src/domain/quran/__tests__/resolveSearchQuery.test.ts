@@ -53,3 +53,11 @@ it.each([
 it('finds no surah for punctuation', () => {
   expect(resolveSearchQuery('?!', 'none').surahs).toEqual([]);
 });
+
+it.each([
+  ['2:255-257', { surah: 2, ayah: 255 }],
+  ['juz 30', { surah: 78, ayah: 1 }],
+  ['الجزء ٢', { surah: 2, ayah: 142 }],
+])('resolves "%s" to its first ayah', (query, expectedReference) => {
+  expect(resolveSearchQuery(query, 'none').ayahs).toEqual([expectedReference]);
+});
