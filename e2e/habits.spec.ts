@@ -47,3 +47,13 @@ test('a pause lasts through a restart until Resume', async ({ page }) => {
   await getControl(page, 'Resume').click();
   await expect(getControl(page, 'Mark Dhuhr as prayed')).toBeVisible();
 });
+
+test('a form scrolls to an error that is below its edge', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp(page, 'habits');
+  await getControl(page, 'Pause').click();
+  for (const toggle of await page.getByRole('switch').all()) await toggle.click();
+  await page.getByRole('dialog').getByText(/./).nth(2).scrollIntoViewIfNeeded();
+  await getControl(page, 'Start pause').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RevealErrorContext } from './ErrorScrollView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -20,6 +21,8 @@ export function Field({
   isLabelHidden = false,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const revealError = use(RevealErrorContext);
+  const errorView = useRef<ComponentRef<typeof View>>(null);
   return (
     <View className="gap-1.5">
       {!isLabelHidden && (
@@ -29,7 +32,11 @@ export function Field({
       )}
       {children}
       {error ? (
-        <View className="flex-row items-center gap-1.5">
+        <View
+          ref={errorView}
+          onLayout={() => errorView.current && revealError?.(errorView.current)}
+          className="flex-row items-center gap-1.5"
+        >
           <Icon source="circle-exclamation" size={13} color="danger" />
           <Text role="alert" variant="caption" color="danger" className="flex-1">
             {error}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../hooks/useFormatters';
 import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
+import { ErrorScrollView } from './ErrorScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -61,9 +62,7 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
-          {children}
-        </ScrollView>
+        <ErrorScrollView>{children}</ErrorScrollView>
         {footer && <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>}
       </View>
     </Overlay>
