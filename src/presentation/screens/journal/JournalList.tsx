@@ -92,7 +92,7 @@ export function JournalList({
       }
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={3}
+      windowSize={5}
       onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -24,7 +24,7 @@ import { TranslationSheet } from './TranslationOptions';
  * paints its first batch in one pass, where FlashList measures and renders several times.
  */
 const BATCH_ROW_COUNT = 4;
-const WINDOW_VIEWPORT_COUNT = 3;
+const WINDOW_VIEWPORT_COUNT = 5;
 
 type ResultItem =
   | { kind: 'notice'; message: string }
