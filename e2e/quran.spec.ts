@@ -101,3 +101,10 @@ test('scrolls to the last search result, and starts the next search at the top',
   await searchField.fill('Moses');
   await expect(getControl(page, /^Al-Baqarah 2:51/)).toBeInViewport();
 });
+
+test('opens exactly at 2:282 with both the reader’s and the system’s largest text', async ({
+  page,
+}) => {
+  await openApp(page, 'quran/2/282', { sample: 'week', quranTextScale: '180', fontScale: '2' });
+  await expectAyahAtTop(page, '2:282');
+});

@@ -25,7 +25,7 @@ export const OFFLINE_STEPS: OfflineStep[] = [
   { press: 'Quran', role: 'tab' },
   { press: /Al-Fatihah/ },
   { press: 'Mark read to here, 1:1' },
-  { expectText: 'Marked read to 1:1' },
+  { expectText: 'Marked read to 1:1.' },
   back,
 
   { press: 'More', role: 'tab' },

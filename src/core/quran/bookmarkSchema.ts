@@ -25,6 +25,6 @@ export const bookmarkSchema = z
   })
   .refine(isValidReference, 'surah and ayah do not identify an ayah');
 
-export const noteFormSchema = z.object({ note: noteSchema });
+export const noteFormSchema = z.object({ text: noteSchema });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;

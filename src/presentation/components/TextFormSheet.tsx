@@ -8,10 +8,13 @@ import { useFormatters } from '../hooks/useFormatters';
 import { FormSheet } from './FormSheet';
 import { FormTextField } from './FormTextField';
 import type { SheetProps } from './Sheet';
+import { useShowSnackbar } from './Snackbar';
 
 interface TextFormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
   label: string;
   placeholder?: string;
+  /** Shown with an undo action after `initialText` is saved as empty. */
+  removedMessage: string;
   schema: z.ZodType<{ text: string }, { text: string }>;
   initialText: string;
   /** Shows a character count against this limit. `schema` enforces it. */
@@ -24,6 +27,7 @@ interface TextFormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'on
 export function TextFormSheet({
   label,
   placeholder,
+  removedMessage,
   schema,
   initialText,
   characterLimit,
@@ -31,6 +35,7 @@ export function TextFormSheet({
   ...sheetProps
 }: TextFormSheetProps): ReactElement {
   const { t } = useFormatters();
+  const showSnackbar = useShowSnackbar();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { text: initialText },
@@ -42,7 +47,11 @@ export function TextFormSheet({
       : t('common.characterCount', { length: countCharacters(currentText), limit: characterLimit });
 
   async function submitText({ text }: { text: string }): Promise<void> {
-    if (await onSave(text)) sheetProps.onClose();
+    if (!(await onSave(text))) return;
+    if (text === '' && initialText !== '') {
+      showSnackbar({ message: removedMessage, onUndo: () => onSave(initialText) });
+    }
+    sheetProps.onClose();
   }
 
   return (

@@ -46,7 +46,7 @@ export const common: Translation<typeof source> = {
     crashTitle: 'حدث خطأ ما',
     crashMessage: 'كل ما حفظته ما زال على هذا الهاتف.',
     newerVersionTitle: 'يُرجى تحديث التطبيق',
-    newerVersionMessage: 'حُفظت بياناتك بإصدار أحدث من بَيْن. لم يمسّها شيء، وستُفتح بعد التحديث.',
+    newerVersionMessage: 'حُفظت بياناتك بإصدار أحدث من «بين». لم يمسّها شيء، وستُفتح بعد التحديث.',
   },
   storageIssues: {
     READ_FAILED: 'تعذّرت قراءة بعض بياناتك، فلا تظهر الآن.',

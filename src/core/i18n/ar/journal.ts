@@ -13,7 +13,7 @@ export const journal: Translation<typeof source> = {
   searching: 'جارٍ البحث في الأيام السابقة…',
   noResults: 'لا نتائج تطابق «\u2068{{query}}\u2069». جرّب كلمات أقل أو أقصر.',
   nothingEarlier: 'لم يُكتب شيء في هذا التاريخ أو قبله.',
-  deleted: 'حُذفت الخاطرة',
+  deleted: 'حُذفت الخاطرة.',
   entries: {
     tab: 'الخواطر',
     search: 'ابحث في يومياتك',
@@ -35,6 +35,7 @@ export const journal: Translation<typeof source> = {
     addPrompt: 'إضافة سؤال',
     changePrompt: 'تغيير السؤال',
     choosePrompt: 'اختر سؤالًا',
+    promptReplaced: 'حُذف سؤالك.',
     noPrompt: 'بلا سؤال',
     writePrompt: 'أكتب سؤالي',
     customPrompt: 'سؤالك',

@@ -42,7 +42,7 @@ export const quran: Translation<typeof source> = {
   reader: {
     markRead: 'حفظ موضع القراءة هنا، {{reference}}',
     readToHere: 'قرأت إلى هنا',
-    marked: 'حُفظ موضع القراءة عند {{reference}}',
+    marked: 'حُفظ موضع القراءة عند {{reference}}.',
     bookmark: 'علامة مرجعية عند {{reference}}',
     sajdah: 'سجدة',
     previousSurah: 'السورة السابقة',
@@ -67,9 +67,10 @@ export const quran: Translation<typeof source> = {
     addNote: 'إضافة ملاحظة',
     editNote: 'تعديل الملاحظة',
     note: 'ملاحظة',
+    noteRemoved: 'حُذفت الملاحظة.',
     noteTooLong: 'اجعل الملاحظة في حدود 500 حرف.',
     delete: 'إزالة العلامة {{reference}}',
-    deleted: 'أُزيلت العلامة {{reference}}',
+    deleted: 'أُزيلت العلامة {{reference}}.',
   },
   translation: {
     title: 'ترجمة المعاني',

@@ -8,7 +8,7 @@ export const settings: Translation<typeof source> = {
     reminders: 'التذكيرات',
     display: 'العرض',
     data: 'بياناتك',
-    app: 'بَيْن',
+    app: '«بين»',
   },
   preview: 'اليوم في {{placeName}}',
   previewNeedsLocation: 'بعد تحديد موقعك تظهر مواقيت اليوم هنا.',

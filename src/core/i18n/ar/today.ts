@@ -42,6 +42,7 @@ export const today: Translation<typeof source> = {
     prompt: 'ما نيتك لهذا اليوم؟',
     field: 'نيتك',
     placeholder: 'مثال: أن أُنصت جيدًا قبل أن أجيب.',
+    removed: 'حُذفت النية.',
     tooLong: 'يُرجى ألا تزيد على 300 حرف.',
   },
 };

@@ -10,7 +10,7 @@ export const journal = {
   searching: 'Looking through earlier days…',
   noResults: 'Nothing matches “{{query}}”. Try fewer or shorter words.',
   nothingEarlier: 'Nothing was written on or before this date.',
-  deleted: 'Entry deleted',
+  deleted: 'Entry deleted.',
   entries: {
     tab: 'Entries',
     search: 'Search your journal',
@@ -32,6 +32,7 @@ export const journal = {
     addPrompt: 'Add a prompt',
     changePrompt: 'Change prompt',
     choosePrompt: 'Choose a prompt',
+    promptReplaced: 'Your prompt was removed.',
     noPrompt: 'No prompt',
     writePrompt: 'Write my own',
     customPrompt: 'Your prompt',

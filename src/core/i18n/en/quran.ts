@@ -35,7 +35,7 @@ export const quran = {
   reader: {
     markRead: 'Mark read to here, {{reference}}',
     readToHere: 'Read to here',
-    marked: 'Marked read to {{reference}}',
+    marked: 'Marked read to {{reference}}.',
     bookmark: 'Bookmark {{reference}}',
     sajdah: 'Sajdah',
     previousSurah: 'Previous surah',
@@ -60,9 +60,10 @@ export const quran = {
     addNote: 'Add note',
     editNote: 'Edit note',
     note: 'Note',
+    noteRemoved: 'Note removed.',
     noteTooLong: 'Keep the note to 500 characters.',
     delete: 'Remove bookmark {{reference}}',
-    deleted: 'Bookmark {{reference}} removed',
+    deleted: 'Bookmark {{reference}} removed.',
   },
   translation: {
     title: 'Translation',

@@ -37,6 +37,7 @@ export const today = {
     prompt: 'What do you intend for today?',
     field: 'Your intention',
     placeholder: 'For example: listen fully before I answer.',
+    removed: 'Intention removed.',
     tooLong: 'Please keep it to 300 characters.',
   },
 };

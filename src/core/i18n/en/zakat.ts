@@ -71,12 +71,12 @@ export const zakat = {
   disclaimer:
     'This is an estimate, not a ruling. It assumes you have owned this wealth for a lunar year. Schools differ on whether jewellery you wear counts, so ask a scholar you trust.',
   clear: 'Clear amounts',
-  cleared: 'Amounts cleared',
+  cleared: 'Amounts cleared.',
   estimates: {
     title: 'Saved estimates',
     empty: 'Save an estimate to look back on it next year.',
     reuse: 'Use these amounts',
     reused: 'Amounts copied to the form',
-    deleted: 'Estimate deleted',
+    deleted: 'Estimate deleted.',
   },
 };

@@ -112,6 +112,7 @@ export const JournalRow = memo(function JournalRow({
       {isEntry ? (
         <Pressable
           role="button"
+          accessibilityHint={formatDate(date, 'long')}
           onPress={openEntry}
           className={`${CARD_CLASS_NAME} active:bg-surface-muted`}
         >

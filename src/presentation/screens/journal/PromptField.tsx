@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { OptionCard } from '../../components/OptionCard';
 import { Sheet } from '../../components/Sheet';
+import { useShowSnackbar } from '../../components/Snackbar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PromptCard } from './PromptCard';
 
@@ -54,6 +55,7 @@ export function PromptField({ control }: { control: Control<JournalFormValues> }
   } = useController({ control, name: 'prompt' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isWritingCustom, setIsWritingCustom] = useState(invalid);
+  const showSnackbar = useShowSnackbar();
   const changeLabel = t('journal.editor.changePrompt');
 
   function openSheet(): void {
@@ -65,6 +67,15 @@ export function PromptField({ control }: { control: Control<JournalFormValues> }
     onChange(prompt);
     setIsWritingCustom(isCustom);
     setIsSheetOpen(false);
+  }
+
+  function selectPrompt(prompt: string): void {
+    applyPrompt(prompt, false);
+    if (!isCustomPrompt(value)) return;
+    showSnackbar({
+      message: t('journal.editor.promptReplaced'),
+      onUndo: () => applyPrompt(value, true),
+    });
   }
 
   function renderPrompt(): ReactElement {
@@ -103,7 +114,7 @@ export function PromptField({ control }: { control: Control<JournalFormValues> }
       {isSheetOpen && (
         <PromptSheet
           prompt={value}
-          onSelect={(prompt) => applyPrompt(prompt, false)}
+          onSelect={selectPrompt}
           onWriteCustom={() => applyPrompt(isCustomPrompt(value) ? value : '', true)}
           onClose={() => setIsSheetOpen(false)}
         />

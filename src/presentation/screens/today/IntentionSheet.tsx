@@ -22,6 +22,7 @@ export function IntentionSheet({ date, initialText, onClose }: IntentionSheetPro
       subtitle={formatDate(date, 'full')}
       label={t('today.intention.field')}
       placeholder={t('today.intention.placeholder')}
+      removedMessage={t('today.intention.removed')}
       schema={intentionFormSchema}
       initialText={initialText}
       characterLimit={MAX_INTENTION_LENGTH}

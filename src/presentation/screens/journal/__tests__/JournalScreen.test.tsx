@@ -115,7 +115,7 @@ it('restores a deleted entry with its latest text', async () => {
   await press(/A quiet walk/);
   await enterText(TEXT_LABEL, 'A long walk');
   await press('Delete entry');
-  await screen.findByText('Entry deleted');
+  await screen.findByText('Entry deleted.');
   expect(screen.queryByText(/walk/)).toBeNull();
   await press('Undo');
   expect(await screen.findByText('A long walk')).toBeOnTheScreen();
@@ -142,3 +142,14 @@ it.each(['2027-02-30', '2030-01-01', '0001-01-01'])(
     expect(await screen.findByText('11 January 2027')).toBeOnTheScreen();
   },
 );
+
+it('restores a custom prompt that was replaced on undo', async () => {
+  await renderApp({ path: 'journal/entry' });
+  await press('Add a prompt');
+  await press('Write my own');
+  await enterText('Your prompt', 'What did I read?');
+  await press('Change prompt');
+  await press('No prompt');
+  await press('Undo');
+  expect(await screen.findByDisplayValue('What did I read?')).toBeOnTheScreen();
+});

@@ -58,3 +58,17 @@ it('offers undo for a bookmark removed in the reader', async () => {
   await press('Undo');
   expect(await services.repository.load(bookmarkCollection)).toMatchObject([{ note: 'Memorise' }]);
 });
+
+it('shows an excerpt of the ayah', async () => {
+  await renderBookmark();
+  expect(await screen.findByText('Say: He is Allah, the One!')).toBeOnTheScreen();
+});
+
+it('restores a cleared note on undo', async () => {
+  await renderBookmark();
+  await press('Edit note, 112:1');
+  await enterText('Note', '');
+  await press('Save');
+  await press('Undo');
+  expect(await screen.findByText('Memorise')).toBeOnTheScreen();
+});

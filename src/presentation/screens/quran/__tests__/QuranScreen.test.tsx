@@ -59,3 +59,10 @@ it('changes the translation from Settings', async () => {
     screen.getByRole('button', { name: 'Quran translation, Abdullah Yusuf Ali' }),
   ).toBeOnTheScreen();
 });
+
+it('lists a surah with its meaning, ayah count and Arabic name', async () => {
+  await renderApp({ path: 'quran' });
+  expect(await screen.findByRole('button', { name: /The Cow/ })).toHaveTextContent(
+    '2Al-BaqarahThe Cow · 286 ayahsالبقرة',
+  );
+});

@@ -103,3 +103,9 @@ it.each(['quran/115', 'quran/2/287', 'quran/abc'])('explains the invalid link %s
   await renderApp({ path });
   expect(screen.getByText('This link doesn’t lead to an ayah of the Quran.')).toBeOnTheScreen();
 });
+
+it('goes to the previous surah', async () => {
+  await renderApp({ path: 'quran/113' });
+  await press('Previous surah, Al-Ikhlas');
+  expect(await screen.findByText('112:1')).toBeOnTheScreen();
+});

@@ -123,6 +123,14 @@ describe('intention', () => {
     expect(screen.getByText('Be kind <b>&</b>')).toBeOnTheScreen();
   });
 
+  it('restores a cleared intention on undo', async () => {
+    await renderApp();
+    await saveIntention('Be early');
+    await saveIntention('');
+    await press('Undo');
+    expect(await screen.findByText('Be early')).toBeOnTheScreen();
+  });
+
   it('rejects 301 characters and keeps the text', async () => {
     await renderApp();
     await saveIntention('a'.repeat(301));
