@@ -5,11 +5,14 @@ import { splitSearchWords } from '../../core/quran/splitSearchWords';
 export type SurahIndex = { nameKeys: string; meaningKeys: string }[];
 
 const MIN_PREFIX_LENGTH = 2;
+/** This common word is no surah's name, but its folded key begins thirteen of them. */
+const EXCLUDED_QUERY = 'allah';
 
 /** Returns the numbers of the surahs whose name or meaning starts with `query`, exact names first. */
 export function searchSurahs(query: string): number[] {
   const nameKey = foldSurahName(query);
   const meaningKey = splitSearchWords(query).join(' ');
+  if (meaningKey === EXCLUDED_QUERY) return [];
   const allowsPrefix = nameKey.length >= MIN_PREFIX_LENGTH;
   const index: SurahIndex = require('./generated/quran/surahIndex.json');
   const exactMatches: number[] = [];

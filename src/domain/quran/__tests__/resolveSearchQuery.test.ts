@@ -61,3 +61,7 @@ it.each([
 ])('resolves "%s" to its first ayah', (query, expectedReference) => {
   expect(resolveSearchQuery(query, 'none').ayahs).toEqual([expectedReference]);
 });
+
+it('lists no surah above the ayahs for "Allah"', () => {
+  expect(resolveSearchQuery('Allah', 'en-pickthall').surahs).toEqual([]);
+});
