@@ -9,7 +9,7 @@ import { PortalHost } from '../presentation/components/Portal';
 import { SnackbarHost } from '../presentation/components/Snackbar';
 import { useFormatters } from '../presentation/hooks/useFormatters';
 import { useHasStorageIssue } from '../presentation/hooks/useHasStorageIssue';
-import { useLibraryPreload } from '../presentation/hooks/useLibraryPreload';
+import { LibraryPreload } from '../presentation/LibraryPreload';
 import { AlarmOverlay } from '../presentation/screens/alarm/AlarmOverlay';
 import { NewerVersionScreen } from '../presentation/screens/NewerVersionScreen';
 import { useTheme } from '../presentation/theme/ThemeProvider';
@@ -19,7 +19,6 @@ import { RootNavigator } from './RootNavigator';
 function AppContent(): ReactElement {
   const { t, language } = useFormatters();
   const { colorScheme, colors } = useTheme();
-  useLibraryPreload();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -38,6 +37,7 @@ function AppContent(): ReactElement {
           <RootNavigator />
           <AlarmOverlay />
           <AppEffects />
+          <LibraryPreload />
         </PortalHost>
       </SnackbarHost>
     </NavigationContainer>

@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
-
 import { dhikrCountCollection } from '../../../data/collections/adhkar';
 import { listAdhkar } from '../../../data/content/adhkar/listAdhkar';
 import { loadRecords } from '../../../data/storage/records';
 import { useToday } from '../../hooks/useClockValue';
+import { useIdleTasks } from '../../hooks/useIdleTasks';
 import { useServices } from '../../hooks/useServices';
 import { useQuranPreload } from '../quran/useQuranPreload';
 
@@ -13,15 +12,13 @@ export function useAdhkarPreload(): void {
   useQuranPreload('text');
   const { repository } = useServices();
   const today = useToday();
-  useEffect(() => {
-    const idleCallbackId = requestIdleCallback(() => {
-      // Either session evaluates the texts of both.
-      listAdhkar('MORNING');
-      // The repository reports a failed read as an issue.
-      void Promise.allSettled([
+  useIdleTasks([
+    // Either session evaluates the texts of both.
+    () => listAdhkar('MORNING'),
+    // The repository reports a failed read as an issue.
+    () =>
+      Promise.allSettled([
         loadRecords(repository, dhikrCountCollection, { start: today, end: today }),
-      ]);
-    });
-    return () => cancelIdleCallback(idleCallbackId);
-  }, [repository, today]);
+      ]),
+  ]);
 }

@@ -1,15 +1,20 @@
-import { useEffect } from 'react';
+import { FlatList } from 'react-native';
 
+import { splitHighlights } from '../../../core/quran/splitHighlights';
 import { loadSurah } from '../../../data/content/loadSurah';
 import { resolveSearchQuery } from '../../../domain/quran/resolveSearchQuery';
+import { useIdleTasks } from '../../hooks/useIdleTasks';
 import { useSettings } from '../../hooks/useSettings';
 
 const PRELOAD_TASKS = {
   text: [(translationId: string) => loadSurah(1, translationId)],
-  // One query per script, because a search evaluates only the index of its query's script.
-  search: ['name', 'اسم'].map(
-    (query) => (translationId: string) => resolveSearchQuery(query, translationId),
-  ),
+  search: [
+    // One query per script, because a search evaluates only the index of its query's script.
+    (translationId: string) => resolveSearchQuery('name', translationId),
+    (translationId: string) => resolveSearchQuery('اسم', translationId),
+    // What the first result list renders with.
+    () => [FlatList, splitHighlights('In the name of Allah', 'name')],
+  ],
 };
 
 /**
@@ -18,10 +23,5 @@ const PRELOAD_TASKS = {
  */
 export function useQuranPreload(content: keyof typeof PRELOAD_TASKS): void {
   const { translationId } = useSettings();
-  useEffect(() => {
-    const idleCallbackIds = PRELOAD_TASKS[content].map((runTask) =>
-      requestIdleCallback(() => runTask(translationId)),
-    );
-    return () => idleCallbackIds.forEach((id) => cancelIdleCallback(id));
-  }, [content, translationId]);
+  useIdleTasks(PRELOAD_TASKS[content].map((runTask) => () => runTask(translationId)));
 }
