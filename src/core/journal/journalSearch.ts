@@ -26,6 +26,8 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const searchTextCache = new WeakMap<JournalRecord, string>();
+
 export function splitWords(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
@@ -35,20 +37,28 @@ export function parseSearchTerms(query: string): string[] {
   return query === '' ? [] : splitWords(normalizeSearchText(query) || query);
 }
 
-function listMatchedTerms(text: string, terms: readonly string[]): string[] {
-  const normalizedText = normalizeSearchText(text);
-  return terms.filter((term) => normalizedText.includes(term) || text.includes(term));
+/** The text is also searched as written, for a term that normalisation would remove. */
+function createSearchText(text: string): string {
+  return `${normalizeSearchText(text)} ${text}`;
 }
 
 function containsTerm(text: string, terms: readonly string[]): boolean {
-  return listMatchedTerms(text, terms).length > 0;
+  const searchText = createSearchText(text);
+  return terms.some((term) => searchText.includes(term));
+}
+
+/** Records are immutable, so each is normalised once for all keystrokes. */
+export function getRecordSearchText(record: JournalRecord): string {
+  const searchText =
+    searchTextCache.get(record) ?? createSearchText(`${record.prompt ?? ''} ${record.text}`);
+  searchTextCache.set(record, searchText);
+  return searchText;
 }
 
 /** Every term must occur in the record's prompt or text, in any order. */
 export function matchesFilter(record: JournalRecord, { terms, endDate }: JournalFilter): boolean {
   if (endDate !== undefined && record.date > endDate) return false;
-  if (terms.length === 0) return true;
-  return listMatchedTerms(`${record.prompt ?? ''} ${record.text}`, terms).length === terms.length;
+  return terms.every((term) => getRecordSearchText(record).includes(term));
 }
 
 /** Returns the first match from `startIndex`, or -1. Tests groups first: normalizing has a fixed cost. */

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { parseSearchTerms, type JournalRecord } from '../../../core/journal/journalSearch';
@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { JournalEmptyState, type JournalQuery, type JournalTab } from './JournalEmptyState';
 import { JournalRow } from './JournalRow';
+import { SearchTermsContext } from './RecordText';
 import { useJournalScan } from './useJournalScan';
 
 const COLLECTIONS: Record<JournalTab, JournalCollection> = {
@@ -51,12 +52,6 @@ export function JournalList({
   }, [filter]);
 
   const { terms } = result?.filter ?? filter;
-  const renderItem = useCallback(
-    ({ item }: { item: ListItem }) => (
-      <JournalRow {...item} terms={terms} isEntry={tab === 'entries'} />
-    ),
-    [tab, terms],
-  );
 
   function renderFooter({ cursor, hasFailedRead }: ScanResult): ReactNode {
     if (cursor !== undefined) {
@@ -71,33 +66,35 @@ export function JournalList({
   }
 
   return (
-    <FlatList
-      ref={list}
-      data={items}
-      keyExtractor={({ record }) => `${record.date}/${record.id}`}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <View className="gap-3 px-4">
-          {children}
-          {result?.hasFailedRead && (
-            <Notice
-              message={t('journal.readFailed')}
-              action={{ label: t('common.actions.retry'), onPress: retry }}
-            />
-          )}
-        </View>
-      }
-      ListFooterComponent={
-        <View className="pb-6">{result ? renderFooter(result) : <LoadingState />}</View>
-      }
-      initialNumToRender={INITIAL_ROW_COUNT}
-      maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={5}
-      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
-      onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <SearchTermsContext value={terms}>
+      <FlatList
+        ref={list}
+        data={items}
+        keyExtractor={({ record }) => `${record.date}/${record.id}`}
+        renderItem={({ item }) => <JournalRow {...item} isEntry={tab === 'entries'} />}
+        ListHeaderComponent={
+          <View className="gap-3 px-4">
+            {children}
+            {result?.hasFailedRead && (
+              <Notice
+                message={t('journal.readFailed')}
+                action={{ label: t('common.actions.retry'), onPress: retry }}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          <View className="pb-6">{result ? renderFooter(result) : <LoadingState />}</View>
+        }
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
+        windowSize={5}
+        onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </SearchTermsContext>
   );
 }

@@ -1,48 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { Pressable, Text as NativeText, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import {
-  createExcerpt,
-  highlightWords,
-  splitWords,
-  type JournalRecord,
-  type TextSegment,
-} from '../../../core/journal/journalSearch';
+import type { JournalRecord } from '../../../core/journal/journalSearch';
 import { getDateParts, type IsoDate } from '../../../core/time/isoDate';
 import { journalEntryCollection } from '../../../data/collections/journal';
-import { Text, type TextProps } from '../../components/Text';
-import { useFormatters, useLanguage } from '../../hooks/useFormatters';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../theme/ThemeProvider';
-import { FONT_FAMILIES } from '../../theme/typography';
+import { RecordText } from './RecordText';
 
 const CARD_CLASS_NAME = 'flex-row gap-3 rounded-card border border-border bg-surface p-3';
-
-function HighlightedText({
-  segments,
-  ...props
-}: TextProps & { segments: TextSegment[] }): ReactElement {
-  const { colors } = useTheme();
-  const matchStyle = {
-    color: colors.text,
-    backgroundColor: colors.accentContainer,
-    fontFamily: FONT_FAMILIES[useLanguage()].bold,
-  };
-  return (
-    <Text isUserText {...props}>
-      {segments.map(({ text, isMatch }, index) =>
-        isMatch ? (
-          <NativeText key={index} style={matchStyle}>
-            {text}
-          </NativeText>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
 
 const DateBadge = memo(function DateBadge({ date }: { date: IsoDate }): ReactElement {
   const { formatDate } = useFormatters();
@@ -60,7 +28,6 @@ const DateBadge = memo(function DateBadge({ date }: { date: IsoDate }): ReactEle
 
 interface JournalRowProps {
   record: JournalRecord;
-  terms: readonly string[];
   /** An entry shows an excerpt and opens the editor. An intention is shown whole. */
   isEntry: boolean;
   isFirstOfMonth: boolean;
@@ -68,7 +35,6 @@ interface JournalRowProps {
 
 export const JournalRow = memo(function JournalRow({
   record: { id, date, prompt, text },
-  terms,
   isEntry,
   isFirstOfMonth,
 }: JournalRowProps): ReactElement {
@@ -87,18 +53,15 @@ export const JournalRow = memo(function JournalRow({
       <DateBadge date={date} />
       <View className="flex-1 justify-center gap-0.5">
         {prompt ? (
-          <HighlightedText
+          <RecordText
             variant="caption"
             weight="semibold"
             color="accent"
             numberOfLines={2}
-            segments={highlightWords(splitWords(prompt), terms)}
+            text={prompt}
           />
         ) : null}
-        <HighlightedText
-          numberOfLines={isEntry ? 3 : undefined}
-          segments={isEntry ? createExcerpt(text, terms) : highlightWords(splitWords(text), terms)}
-        />
+        <RecordText numberOfLines={isEntry ? 3 : undefined} text={text} isExcerpt={isEntry} />
       </View>
     </>
   );

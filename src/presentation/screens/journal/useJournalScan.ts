@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import type { JournalFilter, JournalRecord } from '../../../core/journal/journalSearch';
+import {
+  getRecordSearchText,
+  type JournalFilter,
+  type JournalRecord,
+} from '../../../core/journal/journalSearch';
 import { getCacheKey } from '../../../data/storage/storageKeys';
 import {
   createScanSource,
@@ -14,6 +18,7 @@ import {
 } from '../../../domain/journal/journalScan';
 import { findRecentResult } from '../../../domain/journal/recentRecords';
 import { useToday } from '../../hooks/useClockValue';
+import { useIdleTasks } from '../../hooks/useIdleTasks';
 import { useServices } from '../../hooks/useServices';
 import type { RootState } from '../../store/createStore';
 
@@ -49,6 +54,8 @@ export function useJournalScan(
   const [source, setSource] = useState(() => createScanSource(repository, collection));
   if (source.collection !== collection) setSource(createScanSource(repository, collection));
   const cachedPartitions = useCachedPartitions(collection);
+  // The first keystroke searches the cached records, so they are normalised before it.
+  useIdleTasks([() => Object.values(cachedPartitions).flat().forEach(getRecordSearchText)]);
 
   const result = useMemo(() => {
     const isSameCollection = scanResult?.collection === collection;
