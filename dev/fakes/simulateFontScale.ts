@@ -1,5 +1,8 @@
 import { Dimensions, StyleSheet, type TextProps } from 'react-native';
 
+/** react-native-web gives `dir` to every text and text input, and renders a nested text as a span. */
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
+
 interface Fiber {
   return: Fiber | null;
   memoizedProps?: TextProps | null;
@@ -32,8 +35,7 @@ export function simulateFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', overrideDimensions);
 
   new MutationObserver(() => {
-    // react-native-web gives `dir` to every text and text input.
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
       scaleElement(element, fontScale);
     }
   }).observe(document.body, { subtree: true, childList: true });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -39,6 +40,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isText = variant === 'text';
+  // A filled button's label wraps at large text sizes, which would strand the icon at the edge.
+  const isCompact = useIsCompactLayout();
+  const hasIcon = !isBusy && (isText || !isCompact);
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
   const variantClassName =
     isDisabled && !isText ? `${FILLED_CLASS_NAME} bg-surface-muted` : VARIANTS[variant].className;
@@ -52,7 +56,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-control active:opacity-70 ${variantClassName} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon source={icon} size={isText ? 13 : 16} color={color} />}
+      {icon && hasIcon && <Icon source={icon} size={isText ? 13 : 16} color={color} />}
       <Text
         variant={isText ? 'body' : 'rowTitle'}
         weight={isText ? 'semibold' : 'bold'}

@@ -86,7 +86,7 @@ export const backup = {
     prayerLogs: 'Prayer marks',
     intentions: 'Intentions',
     tasks: 'Tasks',
-    recurringTasks: 'Repeating tasks',
+    recurringTasks: 'Recurring tasks',
     habits: 'Habits',
     habitEntries: 'Habit entries',
     weeklyReflections: 'Weekly reflections',

@@ -26,7 +26,7 @@ export const habits = {
     editTitle: 'Edit habit',
     editNote: 'A new target or new days apply from today on.',
     name: 'Name',
-    namePlaceholder: 'For example: Call my parents',
+    namePlaceholder: 'e.g. Call home',
     icon: 'Icon',
     type: 'Type',
     types: { BOOL: 'Yes or no', COUNT: 'Count' },
