@@ -1,23 +1,19 @@
-import {
-  impactAsync,
-  ImpactFeedbackStyle,
-  notificationAsync,
-  NotificationFeedbackType,
-} from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { HapticFeedback, HapticStyle } from '../domain/services/HapticFeedback';
 
-const EFFECTS: Record<HapticStyle, () => Promise<void>> = {
-  light: () => impactAsync(ImpactFeedbackStyle.Light),
-  medium: () => impactAsync(ImpactFeedbackStyle.Medium),
-  success: () => notificationAsync(NotificationFeedbackType.Success),
+const IMPACT_STYLES: Record<HapticStyle, ImpactFeedbackStyle> = {
+  light: ImpactFeedbackStyle.Light,
+  medium: ImpactFeedbackStyle.Medium,
+  // The library's success notification vibrates twice, and a reached target is one pulse.
+  success: ImpactFeedbackStyle.Heavy,
 };
 
 export function createNativeHapticFeedback(): HapticFeedback {
   return {
     pulse(style) {
       // Haptics only accompany visible feedback, so a device without a vibrator is not an error.
-      EFFECTS[style]().catch(() => undefined);
+      impactAsync(IMPACT_STYLES[style]).catch(() => undefined);
     },
   };
 }

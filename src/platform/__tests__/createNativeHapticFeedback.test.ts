@@ -1,11 +1,10 @@
-import { impactAsync, notificationAsync } from 'expo-haptics';
+import { impactAsync } from 'expo-haptics';
 
 import { createNativeHapticFeedback } from '../createNativeHapticFeedback';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
-  notificationAsync: jest.fn(async () => undefined),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -15,9 +14,9 @@ it.each(['light', 'medium'] as const)('plays a %s impact', (style) => {
   expect(jest.mocked(impactAsync).mock.calls).toEqual([[style]]);
 });
 
-it('plays the success notification', () => {
+it('plays one heavy impact for success', () => {
   createNativeHapticFeedback().pulse('success');
-  expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
+  expect(jest.mocked(impactAsync).mock.calls).toEqual([['heavy']]);
 });
 
 it('handles a rejection from the library', () => {
