@@ -18,14 +18,10 @@ const PROVIDERS = [
   },
 ];
 
-/** Android 11 hides the default launcher from an app that does not declare this query. */
-const LAUNCHER_QUERY = {
-  intent: [
-    {
-      action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
-      category: [{ $: { 'android:name': 'android.intent.category.HOME' } }],
-    },
-  ],
+/** Android 11 hides the default launcher from an app that does not declare this intent in `queries`. */
+const LAUNCHER_INTENT = {
+  action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
+  category: [{ $: { 'android:name': 'android.intent.category.HOME' } }],
 };
 
 /** Prebuild can run on a manifest that it has already changed. */
@@ -43,6 +39,10 @@ export const withWidgetImageProvider: ConfigPlugin = (config) =>
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     const { provider: providers = [] } = application as { provider?: unknown[] };
     Object.assign(application, { provider: appendMissing(providers, PROVIDERS) });
-    manifest.queries = appendMissing(manifest.queries, [LAUNCHER_QUERY]);
+    const [queries = {}] = manifest.queries;
+    manifest.queries[0] = {
+      ...queries,
+      intent: appendMissing(queries.intent ?? [], [LAUNCHER_INTENT]),
+    };
     return modConfig;
   });
