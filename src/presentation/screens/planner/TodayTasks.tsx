@@ -8,6 +8,7 @@ import { formatInterval } from '../../../domain/planner/formatInterval';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ExpandButton } from '../../components/ExpandButton';
 import { LoadingState } from '../../components/LoadingState';
 import { SectionHeader } from '../../components/Section';
 import { useToday } from '../../hooks/useClockValue';
@@ -38,15 +39,11 @@ function Timeline({ intervals, currentStartMs }: TimelineProps): ReactElement {
   return (
     <View>
       {earlierTaskCount > 0 && (
-        <Button
-          variant="text"
-          icon={isEarlierVisible ? 'chevron-up' : 'chevron-down'}
-          label={
-            isEarlierVisible
-              ? t('planner.today.hideEarlier')
-              : t('planner.today.showEarlier', { count: earlierTaskCount })
-          }
-          onPress={() => setIsEarlierVisible(!isEarlierVisible)}
+        <ExpandButton
+          isExpanded={isEarlierVisible}
+          expandLabel={t('planner.today.showEarlier', { count: earlierTaskCount })}
+          collapseLabel={t('planner.today.hideEarlier')}
+          onChange={setIsEarlierVisible}
           className="self-start"
         />
       )}

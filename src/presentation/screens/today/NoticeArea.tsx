@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ExpandButton } from '../../components/ExpandButton';
 import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePauseNotices } from '../pause/usePauseNotices';
@@ -33,15 +33,11 @@ export function NoticeArea(): ReactElement | null {
             <Notice key={id} {...notice} />
           ))}
           {hiddenCount > 0 && (
-            <Button
-              variant="text"
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              label={
-                isExpanded
-                  ? t('today.notices.showFewer')
-                  : t('today.notices.showMore', { count: hiddenCount })
-              }
-              onPress={() => setIsExpanded(!isExpanded)}
+            <ExpandButton
+              isExpanded={isExpanded}
+              expandLabel={t('today.notices.showMore', { count: hiddenCount })}
+              collapseLabel={t('today.notices.showFewer')}
+              onChange={setIsExpanded}
               className="-my-2"
             />
           )}
