@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { ExpandButton } from '../../components/ExpandButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { InactiveHabitList, type HabitListProps } from './InactiveHabitList';
 
@@ -8,16 +8,15 @@ export function ArchivedHabits({ habits, onEdit }: HabitListProps): ReactElement
   const { t } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const archivedHabits = habits.filter(({ archived }) => archived);
-  if (archivedHabits.length === 0) return null;
+  const total = archivedHabits.length;
+  if (total === 0) return null;
   return (
     <>
-      <Button
-        variant="text"
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        label={t(isExpanded ? 'habits.hideArchived' : 'habits.showArchived', {
-          total: archivedHabits.length,
-        })}
-        onPress={() => setIsExpanded(!isExpanded)}
+      <ExpandButton
+        isExpanded={isExpanded}
+        expandLabel={t('habits.showArchived', { total })}
+        collapseLabel={t('habits.hideArchived', { total })}
+        onChange={setIsExpanded}
       />
       {isExpanded && <InactiveHabitList habits={archivedHabits} onEdit={onEdit} />}
     </>
